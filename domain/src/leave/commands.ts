@@ -1,0 +1,3 @@
+import type { CommandTable } from '../commands/defineCommand';
+
+export const leaveCommands = {} satisfies CommandTable;

@@ -1,0 +1,64 @@
+import { uniq } from 'es-toolkit';
+
+import type { AccessGrant, Membership } from './types';
+
+const MAX_PREFIX_LENGTH = 20;
+
+type RequiredMembershipFields = Pick<
+  Membership,
+  'id' | 'institutionId' | 'role' | 'name' | 'createdAt'
+>;
+
+export function buildMembership(
+  fields: RequiredMembershipFields & Partial<Membership>,
+): Membership {
+  return {
+    status: 'invited',
+    userId: null,
+    email: null,
+    searchPrefixes: [],
+    invitationStatus: null,
+    rollNumber: null,
+    programmeId: null,
+    batch: null,
+    section: null,
+    mentor: null,
+    parentIds: [],
+    linkedStudents: [],
+    menteeIds: [],
+    ...fields,
+  };
+}
+
+/** The form of typed text that is matched against `searchPrefixes`. */
+export function normalizeSearchText(text: string): string {
+  const words = text.toLowerCase().split(/[\s,.]+/);
+  return [...words.filter(Boolean).join(' ')].slice(0, MAX_PREFIX_LENGTH).join('');
+}
+
+/** Every prefix of each text, starting at each of its words: "ra" and "aditi r" find Aditi Rao. */
+export function buildSearchPrefixes(texts: (string | null)[]): string[] {
+  const suffixes = texts.flatMap((text) => {
+    const words = text?.split(/[\s,.]+/) ?? [];
+    return words.map((_, index) => [...normalizeSearchText(words.slice(index).join(' '))]);
+  });
+  return uniq(
+    suffixes.flatMap((characters) =>
+      characters.map((_, index) => characters.slice(0, index + 1).join('')),
+    ),
+  );
+}
+
+/** `activeMemberships` are one user's memberships of one institution. */
+export function buildAccessGrant(activeMemberships: Membership[]): AccessGrant {
+  return {
+    membershipIdByRole: Object.fromEntries(activeMemberships.map(({ role, id }) => [role, id])),
+    membershipIds: activeMemberships.map(({ id }) => id),
+    familyStudentIds: activeMemberships.flatMap((membership) =>
+      membership.role === 'student'
+        ? [membership.id]
+        : membership.linkedStudents.map(({ id }) => id),
+    ),
+    mentoredStudentIds: activeMemberships.flatMap(({ menteeIds }) => menteeIds),
+  };
+}

@@ -1,0 +1,5 @@
+export type DashboardScope =
+  | { kind: 'institution' }
+  | { kind: 'programme'; programmeId: string }
+  | { kind: 'course'; courseId: string }
+  | { kind: 'student'; studentId: string };
