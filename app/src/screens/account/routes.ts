@@ -1,0 +1,4 @@
+export type AccountRoutes = {
+  PrivacyNotice: undefined;
+  DeleteAccount: undefined;
+};

@@ -1,0 +1,4 @@
+export type AccreditationRoutes = {
+  Accreditation: undefined;
+  CourseFile: { courseId: string };
+};

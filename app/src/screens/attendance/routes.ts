@@ -1,0 +1,3 @@
+export type AttendanceRoutes = {
+  StudentAttendance: { studentId: string; courseId: string };
+};

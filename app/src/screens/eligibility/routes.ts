@@ -1,0 +1,3 @@
+export type EligibilityRoutes = {
+  StudentEligibility: { studentId: string; termId?: string };
+};

@@ -1,0 +1,4 @@
+export type FeedbackRoutes = {
+  CourseFeedbackResults: { courseId: string };
+  SkillsRating: { courseId: string };
+};

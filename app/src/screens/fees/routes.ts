@@ -1,0 +1,6 @@
+export type FeesRoutes = {
+  FeeHeads: undefined;
+  StudentFees: { studentId: string };
+  Receipt: { paymentId: string };
+  PaymentClaims: undefined;
+};

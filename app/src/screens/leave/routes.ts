@@ -1,0 +1,3 @@
+export type LeaveRoutes = {
+  LeaveDetail: { leaveRequestId: string };
+};

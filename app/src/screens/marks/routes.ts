@@ -1,0 +1,4 @@
+export type MarksRoutes = {
+  MarksEntry: { courseId: string; assessmentId: string };
+  SyncStatus: undefined;
+};

@@ -1,0 +1,4 @@
+export type NoticesRoutes = {
+  NoticeDetail: { noticeId: string };
+  NoticeForm: { courseId?: string } | undefined;
+};

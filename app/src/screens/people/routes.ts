@@ -1,0 +1,5 @@
+export type PeopleRoutes = {
+  People: undefined;
+  PersonDetail: { membershipId: string };
+  AuditLog: undefined;
+};

@@ -1,0 +1,3 @@
+export type RankingRoutes = {
+  YearlyFigures: undefined;
+};
