@@ -2,11 +2,12 @@ import * as yup from 'yup';
 
 import { isCalendarDate } from './dates';
 
-/** A document id. The pattern excludes "/", so that an id cannot address another collection. */
+/** A document id or map key. It cannot address another collection or an inherited property. */
 export const idSchema = yup
   .string()
   .required('Choose one.')
-  .matches(/^[A-Za-z0-9][\w-]{0,127}$/, { message: 'Choose one.', excludeEmptyString: true });
+  .matches(/^[A-Za-z0-9][\w-]{0,127}$/, { message: 'Choose one.', excludeEmptyString: true })
+  .notOneOf(Object.getOwnPropertyNames(Object.prototype), 'Choose one.');
 
 export const emailSchema = yup
   .string()

@@ -5,6 +5,7 @@ import { coursesCommands } from '../courses/commands';
 import { eligibilityCommands } from '../eligibility/commands';
 import { feedbackCommands } from '../feedback/commands';
 import { feesCommands } from '../fees/commands';
+import { filesCommands } from '../files/commands';
 import { institutionCommands } from '../institution/commands';
 import { jobsCommands } from '../jobs/commands';
 import { leaveCommands } from '../leave/commands';
@@ -27,6 +28,7 @@ export const commandTable = {
   ...eligibilityCommands,
   ...feedbackCommands,
   ...feesCommands,
+  ...filesCommands,
   ...institutionCommands,
   ...jobsCommands,
   ...leaveCommands,

@@ -123,7 +123,7 @@ export interface CourseRoster {
   enrolmentByStudentId: Record<string, Enrolment>;
   /** Everyone in `enrolmentByStudentId`, for `array-contains` queries. */
   studentIds: string[];
-  /** Without the withdrawn, for the rules. `writeCourseRoster` derives both lists. */
+  /** Without the withdrawn, for the rules. `writeCourseWithRoster` derives both lists. */
   enrolledStudentIds: string[];
 }
 

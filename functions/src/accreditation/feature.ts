@@ -1,0 +1,7 @@
+import type { accreditationCommands } from '@sopan/domain/accreditation/commands';
+
+import type { ServerFeature } from '../serverFeature';
+
+export const accreditationFeature: ServerFeature<typeof accreditationCommands> = {
+  handlers: {},
+};
