@@ -1,8 +1,23 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
-// Packages that publish ES modules, JSX or Flow, by name prefix.
+// Jest loads only CommonJS, so these packages are transformed. Each entry is a name prefix.
+const SERVER_ESM_PACKAGES = [
+  '@noble',
+  'brotli',
+  'dfa',
+  'fontkit',
+  'linebreak',
+  'png-js',
+  'unicode-properties',
+  'unicode-trie',
+  'compress-commons',
+  'crc32-stream',
+  'is-stream',
+  'zip-stream',
+];
 const UNTRANSPILED_PACKAGES = [
+  ...SERVER_ESM_PACKAGES,
   '@expo',
   '@gluestack',
   '@legendapp',
@@ -22,14 +37,19 @@ const sharedOptions = {
   modulePathIgnorePatterns: ['/dist/', '/\\.cache/'],
 };
 
-function defineNodeProject(displayName, testMatch) {
+function getIgnorePattern(packageNames) {
+  return `^(?!.*/node_modules/(${packageNames.join('|')})).*/node_modules/.*(?<!\\.mjs)$`;
+}
+
+function defineNodeProject(displayName, testMatch, setupFiles = []) {
   return {
     ...sharedOptions,
     displayName,
     testMatch,
     testEnvironment: 'node',
-    transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-    setupFiles: ['<rootDir>/tests/support/jest/setUpEnvironment.ts'],
+    transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transformIgnorePatterns: [getIgnorePattern(SERVER_ESM_PACKAGES)],
+    setupFiles: ['<rootDir>/tests/support/jest/setUpEnvironment.ts', ...setupFiles],
   };
 }
 
@@ -47,7 +67,7 @@ function defineNativeProject(displayName, preset, testMatch) {
       '\\.m?[jt]sx?$': ['babel-jest', { ...babelTransform[1], presets: ['babel-preset-expo'] }],
     },
     transformIgnorePatterns: [
-      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')}|.*\\.mjs$)`,
+      getIgnorePattern(UNTRANSPILED_PACKAGES),
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFiles: ['<rootDir>/tests/support/jest/setUpEnvironment.ts', ...preset.setupFiles],
@@ -59,7 +79,11 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     defineNodeProject('unit', ['<rootDir>/{domain,functions,dev}/**/*.test.ts']),
-    defineNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
+    defineNodeProject(
+      'rules',
+      ['<rootDir>/tests/rules/**/*.test.ts'],
+      ['<rootDir>/tests/support/jest/setUpRulesProject.ts'],
+    ),
     defineNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
     defineNativeProject('app', iosPreset, ['<rootDir>/app/**/*.test.{ts,tsx}']),
     defineNativeProject('ios', iosPreset, ['<rootDir>/tests/{acceptance,screens}/**/*.test.tsx']),

@@ -1,0 +1,123 @@
+import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
+import { stripVTControlCharacters } from 'node:util';
+
+import { context } from 'esbuild';
+
+import devConfig from '../../firebase.dev.json';
+import { getBundleOptions } from '../../functions/scripts/bundle';
+import { ROOT_DIRECTORY, STATE_DIRECTORY } from '../directories';
+import { startProcess, waitForExitCode } from '../processes/childProcesses';
+import { registerCleanup, UsageError } from '../processes/runScript';
+import { LOOPBACK_HOST, PORT_OFFSET, PORTS, PROJECT_ID } from './addresses';
+
+// The Functions emulator starts a process of about 130 MB for each concurrent invocation.
+const MAX_CONCURRENT_INVOCATION_COUNT = '4';
+
+const LOG_PATH = path.join(STATE_DIRECTORY, 'emulators.log');
+const RELOAD_MARKER_PATH = path.join(STATE_DIRECTORY, 'reloading');
+
+export interface FirebaseEmulatorOptions {
+  listenHost: string;
+  linkHost: string;
+  watchesFunctions: boolean;
+}
+
+/** True from a rebuild of the functions until the emulator has loaded it. */
+export function areFunctionsReloading(): boolean {
+  return existsSync(RELOAD_MARKER_PATH);
+}
+
+async function buildFunctions(watchesFunctions: boolean): Promise<void> {
+  const options = getBundleOptions(
+    path.join(ROOT_DIRECTORY, 'dev/functions/index.ts'),
+    path.join(ROOT_DIRECTORY, devConfig.functions.source),
+  );
+  options.plugins?.push({
+    name: 'mark-reload',
+    setup: (build) => build.onStart(() => writeFileSync(RELOAD_MARKER_PATH, '')),
+  });
+  const buildContext = await context(options);
+  registerCleanup(() => buildContext.dispose());
+  await buildContext.rebuild().catch(() => {
+    throw new UsageError('The functions did not build; see the errors above.');
+  });
+  if (watchesFunctions) await buildContext.watch();
+}
+
+/** The CLI takes ports only from a config file, and resolves paths from that file's directory. */
+function writeConfig(listenHost: string): string {
+  const configPath = path.join(ROOT_DIRECTORY, `.firebase.dev.${PORT_OFFSET}.json`);
+  const emulators = {
+    ...devConfig.emulators,
+    auth: { host: listenHost, port: PORTS.auth },
+    firestore: { host: listenHost, port: PORTS.firestore, websocketPort: PORTS.firestoreWebsocket },
+    functions: { host: listenHost, port: PORTS.functions },
+    hub: { host: LOOPBACK_HOST, port: PORTS.hub },
+    logging: { host: LOOPBACK_HOST, port: PORTS.logging },
+    eventarc: { host: LOOPBACK_HOST, port: PORTS.eventarc },
+    tasks: { host: LOOPBACK_HOST, port: PORTS.tasks },
+  };
+  writeFileSync(configPath, JSON.stringify({ ...devConfig, emulators }));
+  registerCleanup(() => rmSync(configPath, { force: true }));
+  return configPath;
+}
+
+/** The CLI keeps its hub locator in the temporary directory, under the project id alone. */
+function createTemporaryDirectory(): string {
+  const directory = mkdtempSync(path.join(tmpdir(), 'sopan-'));
+  registerCleanup(() => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+/** Resolves when the emulators are ready. `exitCode` resolves if they stop by themselves. */
+export async function startFirebaseEmulators(
+  options: FirebaseEmulatorOptions,
+): Promise<{ exitCode: Promise<number> }> {
+  await buildFunctions(options.watchesFunctions);
+  const configPath = writeConfig(options.listenHost);
+  const child = startProcess(
+    'firebase',
+    ['emulators:start', '--only=auth,firestore,functions', '-P', PROJECT_ID, '-c', configPath],
+    {
+      cwd: STATE_DIRECTORY,
+      stdio: ['ignore', 'pipe', 'pipe'],
+      // Its own process group keeps Ctrl-C from arriving twice, which the CLI treats as a kill.
+      detached: true,
+      env: {
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        FUNCTIONS_EMULATOR_PARALLEL: MAX_CONCURRENT_INVOCATION_COUNT,
+        METADATA_SERVER_DETECTION: 'none',
+        NO_UPDATE_NOTIFIER: '1',
+        npm_config_offline: 'true',
+        SOPAN_LINK_HOST: options.linkHost,
+        SOPAN_STATE_DIRECTORY: STATE_DIRECTORY,
+        TMPDIR: createTemporaryDirectory(),
+      },
+    },
+  );
+  const exitCode = waitForExitCode(child);
+
+  await new Promise<void>((resolve, reject) => {
+    const fail = (): void => reject(new UsageError(`The emulators did not start. See ${LOG_PATH}`));
+    const handleLine = (coloredLine: string): void => {
+      const line = stripVTControlCharacters(coloredLine);
+      writeFileSync(LOG_PATH, `${line}\n`, { flag: 'a' });
+      if (/^(Error:|⬢ +(functions|firestore))|"severity":"ERROR"| ERROR /.test(line))
+        console.error(line);
+      if (line.includes('Loaded functions definitions'))
+        rmSync(RELOAD_MARKER_PATH, { force: true });
+      if (line.includes('Failed to load function definition')) fail();
+      if (line.includes('All emulators ready')) resolve();
+    };
+    for (const input of [child.stdout, child.stderr]) {
+      createInterface({ input: input as Readable }).on('line', handleLine);
+    }
+    void exitCode.then(fail);
+  });
+  rmSync(RELOAD_MARKER_PATH, { force: true });
+  return { exitCode };
+}

@@ -1,0 +1,37 @@
+import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+
+import { ROOT_DIRECTORY } from '../directories';
+import { registerCleanup } from './runScript';
+
+const STOP_TIMEOUT_MS = 15_000;
+
+async function stopProcess(child: ChildProcess): Promise<void> {
+  if (child.pid === undefined || child.exitCode !== null || child.signalCode !== null) return;
+  // The Firebase CLI drains its queue on the first SIGINT and kills its children on the second.
+  const timer = setInterval(() => child.kill('SIGINT'), STOP_TIMEOUT_MS);
+  child.kill('SIGINT');
+  await once(child, 'exit');
+  clearInterval(timer);
+}
+
+/** The process stops with the script. `options.env` adds to the current environment. */
+export function startProcess(
+  command: string,
+  args: string[],
+  options: SpawnOptions = {},
+): ChildProcess {
+  const child = spawn(command, args, {
+    cwd: ROOT_DIRECTORY,
+    stdio: 'inherit',
+    ...options,
+    env: { ...process.env, ...options.env },
+  });
+  registerCleanup(() => stopProcess(child));
+  return child;
+}
+
+export async function waitForExitCode(child: ChildProcess): Promise<number> {
+  if (child.exitCode === null && child.signalCode === null) await once(child, 'exit');
+  return child.exitCode ?? 1;
+}

@@ -1,0 +1,116 @@
+import type { Assessment, AssessmentItem, CourseOutcome } from '@sopan/domain/courses/types';
+import { addCalendarDays, getCalendarDate } from '@sopan/domain/dates';
+import type { Membership } from '@sopan/domain/people/types';
+import {
+  type AttendanceValue,
+  type CellValue,
+  SESSION_CELL_PREFIX,
+} from '@sopan/domain/records/types';
+import { createId } from '@sopan/functions/database';
+import { mapValues, pick } from 'es-toolkit';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import {
+  buildEnrolment,
+  type CourseFixture,
+  writeCourseFixture,
+  writeStudentCells,
+} from '../../dev/fixtures/courses';
+import type { College } from './college';
+
+export { buildEnrolment, type CourseFixture };
+
+const TEST_TIME_ZONE = 'Asia/Kolkata';
+
+function getPastDate(dayCount: number): string {
+  return addCalendarDays(getCalendarDate(Date.now(), TEST_TIME_ZONE), -dayCount);
+}
+
+/** `buildOutcome('co1')` has the code CO1 and maps to `po1` with strength 3. */
+export function buildOutcome(id: string, fields: Partial<CourseOutcome> = {}): CourseOutcome {
+  const code = id.toUpperCase();
+  return { id, code, statement: `Statement of ${code}`, strengthByPoId: { po1: 3 }, ...fields };
+}
+
+/** `buildItem('q1')` is labelled Q1 and is worth 10 marks on `co1` at Bloom level 3. */
+export function buildItem(id: string, fields: Partial<AssessmentItem> = {}): AssessmentItem {
+  return { id, label: id.toUpperCase(), maxMarks: 10, coIds: ['co1'], bloomLevel: 3, ...fields };
+}
+
+/** By default "Midterm", held a week ago, with the items `q1` and `q2`. */
+export function buildAssessment(fields: Partial<Assessment> = {}): Assessment {
+  return {
+    id: createId(),
+    name: 'Midterm',
+    kind: 'midterm',
+    date: getPastDate(7),
+    weightPct: 30,
+    groupId: null,
+    isLocked: false,
+    items: [buildItem('q1'), buildItem('q2')],
+    choiceGroups: [],
+    ...fields,
+  };
+}
+
+/** By default taught by `college.faculty` to all students, with `co1` and the assessment `midterm`. */
+export async function createCourse(
+  college: College,
+  {
+    students = college.students,
+    faculty = [college.faculty],
+    ...fields
+  }: Partial<CourseFixture> & { students?: Membership[] } = {},
+): Promise<CourseFixture> {
+  const course: CourseFixture = {
+    id: createId(),
+    institutionId: college.institutionId,
+    programmeId: college.programme.id,
+    termId: college.term.id,
+    code: 'CS301',
+    title: 'Data Structures',
+    faculty: faculty.map((member) => pick(member, ['id', 'name'])),
+    enrolments: students.map((student) => buildEnrolment(student)),
+    outcomes: [buildOutcome('co1')],
+    assessments: [buildAssessment({ id: 'midterm' })],
+    assessmentGroups: [],
+    ...fields,
+  };
+  await saveCourse(course);
+  return course;
+}
+
+/** Rewrites the course, roster and plan: `saveCourse({ ...course, assessments })`. */
+export async function saveCourse(course: CourseFixture): Promise<void> {
+  const batch = getFirestore().batch();
+  writeCourseFixture(batch, course);
+  await batch.commit();
+}
+
+/** Writes marks or attendance as the course's first faculty member, and requests a recompute. */
+export async function writeCells(
+  course: CourseFixture,
+  valuesByStudentId: Record<string, Record<string, CellValue>>,
+  editedAt = Date.now(),
+): Promise<void> {
+  const editedBy = course.faculty[0]?.id ?? '';
+  const cellsByStudentId = mapValues(valuesByStudentId, (values) =>
+    mapValues(values, (value) => ({ value, editedAt, editedBy })),
+  );
+  const batch = getFirestore().batch();
+  writeStudentCells(batch, course, cellsByStudentId);
+  await batch.commit();
+}
+
+/** Values for `writeCells`: one session a day up to yesterday, the first `presentCount` attended. */
+export function buildAttendance(
+  presentCount: number,
+  sessionCount: number,
+): Record<string, AttendanceValue> {
+  return Object.fromEntries(
+    Array.from({ length: sessionCount }, (_, index) => [
+      `${SESSION_CELL_PREFIX}${getPastDate(sessionCount - index)}_1_all`,
+      index < presentCount ? 'present' : 'absent',
+    ]),
+  );
+}
