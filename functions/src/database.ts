@@ -6,9 +6,9 @@ import {
   type CollectionReference,
   type DocumentData,
   type DocumentReference,
+  type DocumentSnapshot,
   getFirestore,
   type SetOptions,
-  type Transaction,
 } from 'firebase-admin/firestore';
 
 const ID_ALPHABET = '0123456789abcdefghijklmnopqrstuvwxyz';
@@ -21,7 +21,9 @@ export interface Writer {
 }
 
 /** A transaction, or `getFirestore()` for a read that takes no lock. */
-export type Reader = Pick<Transaction, 'getAll'>;
+export interface Reader {
+  getAll(...references: DocumentReference[]): Promise<DocumentSnapshot[]>;
+}
 
 /** Short, because rosters and reports hold thousands of ids as map keys. */
 export function createId(): string {
