@@ -179,7 +179,7 @@ export interface AtRiskStudent {
 }
 
 export interface ProgrammeCourseEntry extends CourseSummary {
-  /** Whole percentages of the students who have a projection. */
+  /** Only the students who have a projection. */
   projectedPctByStudentId: Record<string, number>;
   atRiskStudents: AtRiskStudent[];
 }
@@ -191,7 +191,7 @@ export interface ProgrammeSummary {
   code: string;
   courseCount: number;
   poResults: PoResult[];
-  /** The number of COs at levels 0, 1, 2 and 3. */
+  /** The number of COs at levels 0, 1, 2 and 3; a blended figure is rounded down. */
   coCountByLevel: number[];
   bloomProfile: BloomProfile;
   attendance: AttendanceTotal;
