@@ -1,0 +1,130 @@
+import { getCalendarDate } from '@sopan/domain/dates';
+import {
+  decideEligibility,
+  evaluateRules,
+  getApplicableRules,
+} from '@sopan/domain/eligibility/evaluateRules';
+import {
+  DEFAULT_ELIGIBILITY_RULES,
+  ELIGIBILITY_RULES_ID,
+  type EligibilityRules,
+  eligibilityRulesCollection,
+  type EligibilityStatus,
+  eligibilityStatusCollection,
+} from '@sopan/domain/eligibility/types';
+import { getOverduePaise } from '@sopan/domain/fees/dues';
+import { institutionCollection, termCollection } from '@sopan/domain/institution/types';
+import { membershipCollection } from '@sopan/domain/people/types';
+import { getStudentReportId, studentReportCollection } from '@sopan/domain/reports/types';
+import { chunk, isEqual, uniq } from 'es-toolkit';
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+
+import { getReference, type Reader, readDocument, readDocuments } from '../database';
+import type { Dependencies } from '../dependencies';
+import { queryOverdueDues } from '../fees/overdueDues';
+
+/** The most values that an `in` filter takes. */
+const STUDENTS_PER_TRANSACTION = 30;
+/** The recomputes of a class's courses contend for the same students. */
+const MAX_ATTEMPT_COUNT = 15;
+
+export interface EligibilityRefresh {
+  institutionId: string;
+  termId: string;
+  studentIds: string[];
+  /** `marks` does nothing unless a rule is on marks. Every other change counts as `attendance`. */
+  cause: 'attendance' | 'marks';
+}
+
+export async function readEligibilityRules(
+  reader: Reader,
+  institutionId: string,
+): Promise<EligibilityRules> {
+  const path = eligibilityRulesCollection.getDocumentPath(institutionId, ELIGIBILITY_RULES_ID);
+  return (await readDocument(reader, path)) ?? DEFAULT_ELIGIBILITY_RULES;
+}
+
+async function refreshStatuses(
+  transaction: Transaction,
+  { institutionId, termId, studentIds }: EligibilityRefresh,
+  now: number,
+): Promise<void> {
+  const [institution, term, savedRules] = await Promise.all([
+    readDocument(transaction, institutionCollection.getDocumentPath(institutionId)),
+    readDocument(transaction, termCollection.getDocumentPath(institutionId, termId)),
+    readEligibilityRules(transaction, institutionId),
+  ]);
+  if (!institution || term?.status !== 'open') return;
+  const rules = getApplicableRules(savedRules, institution.enabledModules);
+  const today = getCalendarDate(now, institution.timeZone);
+  const reportIds = studentIds.map((studentId) => getStudentReportId(termId, studentId));
+
+  const [students, reports, storedStatuses, overdueSnapshot] = await Promise.all([
+    readDocuments(
+      transaction,
+      studentIds.map((id) => membershipCollection.getDocumentPath(institutionId, id)),
+    ),
+    readDocuments(
+      transaction,
+      reportIds.map((id) => studentReportCollection.getDocumentPath(institutionId, id)),
+    ),
+    readDocuments(
+      transaction,
+      reportIds.map((id) => eligibilityStatusCollection.getDocumentPath(institutionId, id)),
+    ),
+    transaction.get(queryOverdueDues(institutionId, today).where('studentId', 'in', studentIds)),
+  ]);
+  const overdueDues = overdueSnapshot.docs.map((document) => document.data());
+
+  reportIds.forEach((id, index) => {
+    const reference = getReference(eligibilityStatusCollection.getDocumentPath(institutionId, id));
+    const student = students[index];
+    const storedStatus = storedStatuses[index];
+    const courses = Object.values(reports[index]?.resultByCourseId ?? {});
+    if (!student || student.status === 'removed' || courses.length === 0) {
+      if (storedStatus) transaction.delete(reference);
+      return;
+    }
+    const studentDues = overdueDues.filter(({ studentId }) => studentId === student.id);
+    const checks = evaluateRules(rules, institution.settings.minAttendancePct, {
+      courses,
+      overduePaise: getOverduePaise(studentDues, today),
+    });
+    const status: EligibilityStatus = {
+      id,
+      termId,
+      studentId: student.id,
+      name: student.name,
+      rollNumber: student.rollNumber ?? '',
+      programmeId: student.programmeId,
+      section: student.section,
+      ...decideEligibility(checks, storedStatus?.override ?? null),
+    };
+    if (!isEqual(status, storedStatus)) transaction.set(reference, status);
+  });
+}
+
+/**
+ * Rewrites the students' statuses for an open term. Every input is read in the transaction that
+ * writes, so calls may overlap, repeat and arrive in any order.
+ */
+export async function refreshEligibility(
+  dependencies: Dependencies,
+  refresh: EligibilityRefresh,
+): Promise<void> {
+  const database = getFirestore();
+  if (refresh.studentIds.length === 0) return;
+  if (refresh.cause === 'marks') {
+    const { customRules } = await readEligibilityRules(database, refresh.institutionId);
+    if (!customRules.some(({ metric }) => metric === 'internalMarks')) return;
+  }
+  await Promise.all(
+    chunk(uniq(refresh.studentIds), STUDENTS_PER_TRANSACTION).map((studentIds) =>
+      database.runTransaction(
+        (transaction) =>
+          refreshStatuses(transaction, { ...refresh, studentIds }, dependencies.getNow()),
+        { maxAttempts: MAX_ATTEMPT_COUNT },
+      ),
+    ),
+  );
+}
