@@ -87,6 +87,10 @@ service cloud.firestore {
         allow list: if resource.data.mentor.id == getMembershipId('faculty');
       }
 
+      match /cohorts/{cohortId} {
+        allow read: if isAdmin();
+      }
+
       match /auditEntries/{entryId} {
         allow read: if isAdmin();
       }

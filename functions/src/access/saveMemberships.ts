@@ -10,6 +10,7 @@ import { chunk, compact, isEqual, pick, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { createId, getCollection, getReference, readDocuments } from '../database';
+import { writeCohortCounts } from './writeCohortCounts';
 
 const MAX_IN_FILTER_SIZE = 30;
 
@@ -98,6 +99,7 @@ export async function saveMemberships(
   for (const userId of userIds) {
     writeUserAccess(transaction, { institutionId, userId }, storedMemberships, nextMemberships);
   }
+  writeCohortCounts(transaction, institutionId, compact(previousVersions), memberships);
 
   const changedMemberships = memberships.filter((membership, index) => {
     const previousVersion = previousVersions[index];

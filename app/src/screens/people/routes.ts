@@ -1,5 +1,12 @@
+import type { Role } from '@sopan/domain/people/types';
+
 export type PeopleRoutes = {
-  People: undefined;
+  People: { role?: Role; view?: 'failedInvitations' } | undefined;
   PersonDetail: { membershipId: string };
+  /** With `childId`, the new parent is linked to that student. */
+  InvitePerson: { role?: Role; childId?: string } | undefined;
+  EditPerson: { membershipId: string };
+  Sections: undefined;
+  RosterImport: undefined;
   AuditLog: undefined;
 };

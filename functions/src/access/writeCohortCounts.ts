@@ -1,0 +1,34 @@
+import { cohortCollection, type CohortKey } from '@sopan/domain/people/cohorts';
+import type { Membership } from '@sopan/domain/people/types';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { getReference, type Writer } from '../database';
+import { getDigest } from '../hashing';
+
+/** Moves each student's count from the cohort of their stored version to that of their next one. */
+export function writeCohortCounts(
+  writer: Writer,
+  institutionId: string,
+  previousVersions: Membership[],
+  nextVersions: Membership[],
+): void {
+  const changeById = new Map<string, { key: CohortKey; delta: number }>();
+  const addChange = (membership: Membership, delta: number): void => {
+    const { role, status, programmeId, batch, section } = membership;
+    if (role !== 'student' || status === 'removed') return;
+    const key = { programmeId, batch, section };
+    const id = getDigest(key);
+    changeById.set(id, { key, delta: delta + (changeById.get(id)?.delta ?? 0) });
+  };
+  previousVersions.forEach((membership) => addChange(membership, -1));
+  nextVersions.forEach((membership) => addChange(membership, 1));
+
+  for (const [id, { key, delta }] of changeById) {
+    if (delta === 0) continue;
+    writer.set(
+      getReference(cohortCollection.getDocumentPath(institutionId, id)),
+      { id, ...key, studentCount: FieldValue.increment(delta) },
+      { merge: true },
+    );
+  }
+}
