@@ -1,11 +1,8 @@
 import type { Assessment, AssessmentItem, CourseOutcome } from '@sopan/domain/courses/types';
 import { addCalendarDays, getCalendarDate } from '@sopan/domain/dates';
 import type { Membership } from '@sopan/domain/people/types';
-import {
-  type AttendanceValue,
-  type CellValue,
-  SESSION_CELL_PREFIX,
-} from '@sopan/domain/records/types';
+import { getSessionCellId } from '@sopan/domain/records/sessions';
+import type { AttendanceValue, CellValue } from '@sopan/domain/records/types';
 import { createId } from '@sopan/functions/database';
 import { mapValues, pick } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -109,7 +106,11 @@ export function buildAttendance(
 ): Record<string, AttendanceValue> {
   return Object.fromEntries(
     Array.from({ length: sessionCount }, (_, index) => [
-      `${SESSION_CELL_PREFIX}${getPastDate(sessionCount - index)}_1_all`,
+      getSessionCellId({
+        date: getPastDate(sessionCount - index),
+        period: 1,
+        group: { section: 'A', labBatch: null },
+      }),
       index < presentCount ? 'present' : 'absent',
     ]),
   );

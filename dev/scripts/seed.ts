@@ -1,0 +1,9 @@
+import { ensureBackend } from '../emulators/backend';
+import { runScript } from '../processes/runScript';
+import { seedDatabase } from '../seed/seedDatabase';
+
+runScript(async () => {
+  await ensureBackend();
+  const { isComplete } = await seedDatabase();
+  return isComplete ? 0 : 1;
+});

@@ -1,0 +1,3 @@
+import type { SeedStep } from './types';
+
+export const seedLeave: SeedStep = async () => {};
