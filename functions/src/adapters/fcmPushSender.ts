@@ -2,10 +2,14 @@ import { FirebaseMessagingError, type Messaging } from 'firebase-admin/messaging
 
 import type { PushSender } from '../dependencies';
 
-const INVALID_TOKEN_CODES = [
-  'messaging/invalid-registration-token',
-  'messaging/registration-token-not-registered',
-];
+function isInvalidTokenError(error: unknown): boolean {
+  if (!(error instanceof FirebaseMessagingError)) return false;
+  // FCM answers a malformed token and a malformed payload with the same code.
+  return (
+    error.code === 'messaging/registration-token-not-registered' ||
+    (error.code === 'messaging/invalid-argument' && error.message.includes('registration token'))
+  );
+}
 
 export function createFcmPushSender(messaging: Pick<Messaging, 'send'>): PushSender {
   return {
@@ -14,9 +18,7 @@ export function createFcmPushSender(messaging: Pick<Messaging, 'send'>): PushSen
         await messaging.send({ token, notification: { title }, data });
         return 'sent';
       } catch (error) {
-        if (error instanceof FirebaseMessagingError && INVALID_TOKEN_CODES.includes(error.code)) {
-          return 'invalidToken';
-        }
+        if (isInvalidTokenError(error)) return 'invalidToken';
         throw error;
       }
     },
