@@ -3,6 +3,7 @@ import { type CallableRequest, onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { announceMembershipChange } from './access/announceMembershipChange';
+import { deleteAccount } from './account/deleteAccount';
 import { exposeRefusals } from './callable';
 import { dispatchCommand } from './commands/dispatchCommand';
 import type { Dependencies } from './dependencies';
@@ -32,6 +33,10 @@ export function createFunctions(
     verifyCode: onCall(
       options,
       exposeRefusals((request) => verifyCode(dependencies, request.data)),
+    ),
+    deleteAccount: onCall(
+      options,
+      exposeRefusals((request) => deleteAccount(dependencies, request.auth?.uid)),
     ),
     executeCommand: onCall(
       { ...options, memory: '1GiB', timeoutSeconds: 120 },

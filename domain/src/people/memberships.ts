@@ -62,3 +62,50 @@ export function buildAccessGrant(activeMemberships: Membership[]): AccessGrant {
     mentoredStudentIds: activeMemberships.flatMap(({ menteeIds }) => menteeIds),
   };
 }
+
+/** Takes the membership from its current holder; `email`'s owner gets it when they sign in. */
+export function changeEmail(membership: Membership, email: string | null): Membership {
+  if (email === membership.email) return membership;
+  const status = membership.status === 'removed' ? 'removed' : 'invited';
+  return { ...membership, email, status, userId: null, invitationStatus: null };
+}
+
+/** Parent links are kept for a restore; mentoring ends. */
+export function markRemoved(membership: Membership): Membership {
+  return {
+    ...membership,
+    status: 'removed',
+    userId: null,
+    invitationStatus: null,
+    mentor: null,
+    menteeIds: [],
+  };
+}
+
+/** "Aditi Rao (24CS001)", or the name alone. */
+export function formatPerson({
+  name,
+  rollNumber,
+}: Pick<Membership, 'name' | 'rollNumber'>): string {
+  return rollNumber ? `${name} (${rollNumber})` : name;
+}
+
+/** One phrase for each field that differs, for the import preview and the audit log. */
+export function describeChanges(previous: Membership, next: Membership): string[] {
+  const fields: [label: string, previousValue: string | null, nextValue: string | null][] = [
+    ['name', previous.name, next.name],
+    ['e-mail', previous.email, next.email],
+    ['roll number', previous.rollNumber, next.rollNumber],
+    ['batch', previous.batch, next.batch],
+    ['section', previous.section, next.section],
+    ['mentor', previous.mentor?.name ?? null, next.mentor?.name ?? null],
+  ];
+  const phrases = fields
+    .filter(([, previousValue, nextValue]) => previousValue !== nextValue)
+    .map(([label, previousValue, nextValue]) =>
+      previousValue === null
+        ? `${label} set to ${nextValue}`
+        : `${label} from ${previousValue} to ${nextValue ?? 'none'}`,
+    );
+  return previous.programmeId === next.programmeId ? phrases : [...phrases, 'programme changed'];
+}

@@ -10,9 +10,8 @@ import { chunk, compact, isEqual, pick, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { createId, getCollection, getReference, readDocuments } from '../database';
+import { MAX_IN_FILTER_SIZE } from '../firestoreLimits';
 import { writeCohortCounts } from './writeCohortCounts';
-
-const MAX_IN_FILTER_SIZE = 30;
 
 /** An outbox entry; its trigger calls every feature's `onMembershipsChanged`. */
 export interface MembershipChange {
