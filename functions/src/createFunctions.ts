@@ -10,6 +10,7 @@ import type { Dependencies } from './dependencies';
 import type { FunctionOptions } from './functionOptions';
 import { runJob } from './jobs/runJob';
 import { createNotificationTriggers } from './notifications/triggers';
+import { recomputeCourse } from './reports/recomputeCourse';
 import { runDailyTasks } from './runDailyTasks';
 import { requestCode } from './signIn/requestCode';
 import { verifyCode } from './signIn/verifyCode';
@@ -41,6 +42,14 @@ export function createFunctions(
     executeCommand: onCall(
       { ...options, memory: '1GiB', timeoutSeconds: 120 },
       exposeRefusals((request) => dispatchCommand(dependencies, request.auth?.uid, request.data)),
+    ),
+    recomputeCourse: onDocumentWritten(
+      {
+        ...triggerOptions,
+        concurrency: 10,
+        document: 'institutions/{institutionId}/recomputeRequests/{courseId}',
+      },
+      ({ params }) => recomputeCourse(dependencies, params.institutionId, params.courseId),
     ),
     runJob: onDocumentWritten(
       { ...triggerOptions, concurrency: 4, document: 'institutions/{institutionId}/jobs/{jobId}' },
