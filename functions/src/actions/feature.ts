@@ -1,7 +1,24 @@
 import type { actionsCommands } from '@sopan/domain/actions/commands';
 
+import { dismissFindings } from '../recommendations/dismissFindings';
 import type { ServerFeature } from '../serverFeature';
+import { addActionComment } from './addActionComment';
+import { createAction } from './createAction';
+import { followMembershipChanges } from './followMembershipChanges';
+import { getActionDraft } from './getActionDraft';
+import { getActionFigure } from './getActionFigure';
+import { setActionStatus } from './setActionStatus';
+import { updateAction } from './updateAction';
 
 export const actionsFeature: ServerFeature<typeof actionsCommands> = {
-  handlers: {},
+  handlers: {
+    addActionComment,
+    createAction,
+    dismissFindings,
+    getActionDraft,
+    getActionFigure,
+    setActionStatus,
+    updateAction,
+  },
+  onMembershipsChanged: followMembershipChanges,
 };
