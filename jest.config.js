@@ -78,7 +78,7 @@ function defineNativeProject(displayName, preset, testMatch) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    defineNodeProject('unit', ['<rootDir>/{domain,functions,dev}/**/*.test.ts']),
+    defineNodeProject('unit', ['<rootDir>/{domain,functions,dev,tests/adapters}/**/*.test.ts']),
     defineNodeProject(
       'rules',
       ['<rootDir>/tests/rules/**/*.test.ts'],

@@ -58,9 +58,18 @@ export async function startBackend({
   return emulators;
 }
 
+async function isBackendRunning(): Promise<boolean> {
+  return existsSync(READY_MARKER_PATH) && isPortInUse(PORTS.hub);
+}
+
+export async function requireRunningBackend(): Promise<void> {
+  if (await isBackendRunning()) return;
+  throw new UsageError('Start the emulators first, with "npm run dev" or "npm run emulators".');
+}
+
 /** Uses this checkout's running backend, or else starts one that stops with the script. */
 export async function ensureBackend(): Promise<void> {
-  if (!existsSync(READY_MARKER_PATH) || !(await isPortInUse(PORTS.hub))) {
+  if (!(await isBackendRunning())) {
     await startBackend();
     return;
   }

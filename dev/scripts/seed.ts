@@ -1,9 +1,9 @@
-import { ensureBackend } from '../emulators/backend';
+import { requireRunningBackend } from '../emulators/backend';
 import { runScript } from '../processes/runScript';
 import { seedDatabase } from '../seed/seedDatabase';
 
 runScript(async () => {
-  await ensureBackend();
+  await requireRunningBackend();
   const { isComplete } = await seedDatabase();
   return isComplete ? 0 : 1;
 });
