@@ -25,7 +25,7 @@ export async function publishFeedback(
   context: CommandContext,
   { course, term }: { course: Course; term: Term },
   newResponse: KeyedResponse,
-): Promise<void> {
+): Promise<FeedbackReport> {
   const { transaction, institution } = context;
   const responses = getCollection(feedbackResponseCollection.getPath(institution.id));
   const commentsPath = feedbackCommentsCollection.getDocumentPath(institution.id, course.id);
@@ -51,4 +51,5 @@ export async function publishFeedback(
     facultyIds: union(storedComments?.facultyIds ?? [], course.facultyIds),
     comments,
   });
+  return report;
 }

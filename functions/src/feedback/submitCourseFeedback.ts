@@ -7,6 +7,7 @@ import {
 } from '@sopan/domain/courses/types';
 import { RefusalError } from '@sopan/domain/errors';
 import type { FeedbackResponse } from '@sopan/domain/feedback/aggregateResponses';
+import { findImprovementAreas } from '@sopan/domain/feedback/improvementAreas';
 import { PUBLICATION_BATCH_SIZE } from '@sopan/domain/feedback/types';
 import { isCourseOpen } from '@sopan/domain/institution/terms';
 import { type Term, termCollection } from '@sopan/domain/institution/types';
@@ -16,6 +17,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createAccessError } from '../commands/authorizeCaller';
 import type { CommandContext } from '../commands/types';
 import { getReference, readDocument, requireDocument } from '../database';
+import { writeFindings } from '../recommendations/writeFindings';
 import { buildRatedItems, createChangedFormError, readFormItems } from './formItems';
 import { publishFeedback } from './publishFeedback';
 import { feedbackCounterCollection, getOwnResponsePath } from './responses';
@@ -76,15 +78,20 @@ export async function submitCourseFeedback(context: CommandContext, input: Input
     });
   }
   const counterPath = feedbackCounterCollection.getDocumentPath(institution.id, course.id);
-  const previousCount = (await readDocument(transaction, counterPath))?.responseCount ?? 0;
+  const counter = await readDocument(transaction, counterPath);
+  const previousCount = counter?.responseCount ?? 0;
   const response = { ...answers, batchIndex: Math.floor(previousCount / PUBLICATION_BATCH_SIZE) };
   const responseCount = previousCount + 1;
 
   const responseReference = getReference(responsePath);
+  let findingStates = counter?.findingStates ?? {};
   if (responseCount % PUBLICATION_BATCH_SIZE === 0) {
-    await publishFeedback(context, { course, term }, { id: responseReference.id, response });
+    const newResponse = { id: responseReference.id, response };
+    const report = await publishFeedback(context, { course, term }, newResponse);
+    const source = { institutionId: institution.id, termId: term.id, sourceId: course.id };
+    findingStates = writeFindings(transaction, source, findImprovementAreas(report), findingStates);
   }
   transaction.create(responseReference, response);
-  transaction.set(getReference(counterPath), { responseCount });
+  transaction.set(getReference(counterPath), { responseCount, findingStates });
   return null;
 }
