@@ -1,11 +1,20 @@
+import { compact } from 'es-toolkit';
+
 import { formatRupees } from '../fees/money';
 import { formatPercentage } from '../numbers';
 import { countClassesToRestore } from '../scoring/attendance';
 import { formatCount, formatList } from '../text';
 import { getShortFigures } from './evaluateRules';
-import type { EligibilityDecision, Figure, MinimumCheck, RuleCheck } from './types';
+import {
+  CUSTOM_METRIC_LABELS,
+  type EligibilityDecision,
+  type EligibilityRules,
+  type Figure,
+  type MinimumCheck,
+  type RuleCheck,
+} from './types';
 
-export function describeDecision({ isEligible }: EligibilityDecision): string {
+export function describeDecision({ isEligible }: { isEligible: boolean }): string {
   return isEligible ? 'Eligible' : 'Not eligible';
 }
 
@@ -50,4 +59,17 @@ export function listRemedies(check: RuleCheck): string[] {
   if (check.isMet) return [];
   if (check.kind === 'dues') return [`Pay the overdue ${formatRupees(check.overduePaise)}.`];
   return getShortFigures(check).map((figure) => describeMinimumRemedy(check, figure));
+}
+
+/** One phrase per rule that is switched on. */
+export function describeRules(rules: EligibilityRules, minAttendancePct: number): string[] {
+  const scope = rules.attendanceScope === 'course' ? 'in each course' : 'over the term';
+  return compact([
+    rules.attendanceScope !== 'off' && `Attendance of at least ${minAttendancePct}% ${scope}`,
+    rules.requiresNoOverdue && 'No overdue dues',
+    ...rules.customRules.map(
+      ({ metric, minimumPct }) =>
+        `${CUSTOM_METRIC_LABELS[metric]} of at least ${minimumPct}% in each course`,
+    ),
+  ]);
 }

@@ -98,6 +98,17 @@ export interface EligibilityFilter {
   isEligible: boolean | null;
 }
 
+/** The equality conditions that select the statuses of `filter`. */
+export function listFilterConditions(
+  filter: EligibilityFilter,
+): [fieldName: keyof EligibilityFilter, value: string | boolean][] {
+  const fieldNames = ['termId', 'programmeId', 'section', 'isEligible'] as const;
+  return fieldNames.flatMap((fieldName) => {
+    const value = filter[fieldName];
+    return value === null ? [] : [[fieldName, value]];
+  });
+}
+
 export const ELIGIBILITY_RULES_ID = 'current';
 
 export const eligibilityRulesCollection =

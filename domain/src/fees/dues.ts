@@ -77,6 +77,10 @@ export function addWaiver(due: FeeDue, waiver: Waiver): FeeDue {
   return deriveStatus({ ...due, waivers: [...due.waivers, waiver] });
 }
 
+export function getInstalmentTitle(feeHeadName: string, index: number, count: number): string {
+  return count === 1 ? feeHeadName : `${feeHeadName}, instalment ${index + 1} of ${count}`;
+}
+
 /** Equal parts in whole rupees; the first instalment takes the remainder. */
 export function splitIntoInstalments(
   { name, amountPaise }: Pick<FeeHead, 'name' | 'amountPaise'>,
@@ -85,7 +89,7 @@ export function splitIntoInstalments(
   const count = dueDates.length;
   const partPaise = Math.floor(amountPaise / count / PAISE_PER_RUPEE) * PAISE_PER_RUPEE;
   return dueDates.map((dueDate, index) => ({
-    title: count === 1 ? name : `${name}, instalment ${index + 1} of ${count}`,
+    title: getInstalmentTitle(name, index, count),
     amountPaise: index === 0 ? amountPaise - partPaise * (count - 1) : partPaise,
     dueDate,
   }));

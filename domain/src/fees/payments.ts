@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 import { getRemainingPaise, sortByDueDate } from './dues';
 import { formatRupees } from './money';
-import type { Allocation, FeeDue } from './types';
+import type { Allocation, FeeDue, FeePayment } from './types';
 
 const RECEIPT_DIGIT_COUNT = 6;
 
@@ -45,4 +45,9 @@ export function allocatePayment(dues: FeeDue[], amountPaise: number): Allocation
     });
   }
   return allocations;
+}
+
+export function describeUsedReference(payment: FeePayment): string {
+  const { receiptNumber, studentName, amountPaise } = payment;
+  return `This reference is already on receipt ${formatReceiptNumber(receiptNumber)} (${studentName}, ${formatRupees(amountPaise)}).`;
 }

@@ -19,7 +19,7 @@ import { getStudentReportId, studentReportCollection } from '@sopan/domain/repor
 import { chunk, isEqual, uniq } from 'es-toolkit';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
-import { getReference, type Reader, readDocument, readDocuments } from '../database';
+import { getCollection, getReference, type Reader, readDocument, readDocuments } from '../database';
 import type { Dependencies } from '../dependencies';
 import { queryOverdueDues } from '../fees/overdueDues';
 
@@ -42,6 +42,12 @@ export async function readEligibilityRules(
 ): Promise<EligibilityRules> {
   const path = eligibilityRulesCollection.getDocumentPath(institutionId, ELIGIBILITY_RULES_ID);
   return (await readDocument(reader, path)) ?? DEFAULT_ELIGIBILITY_RULES;
+}
+
+export async function readOpenTermIds(institutionId: string): Promise<string[]> {
+  const terms = getCollection(termCollection.getPath(institutionId));
+  const { docs } = await terms.where('status', '==', 'open').get();
+  return docs.map(({ id }) => id);
 }
 
 async function refreshStatuses(
