@@ -1,0 +1,118 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '../theme/colors';
+import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { RowFrame } from './RowGroup';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  /** Of the icon tile. */
+  tone?: Tone;
+  /** Instead of `icon`: an `Avatar`, or an `IconTile` with text. */
+  leading?: ReactNode;
+  /** A figure at the end of the row. */
+  value?: string;
+  trailing?: ReactNode;
+  /** Below the subtitle: badges or a progress bar. */
+  children?: ReactNode;
+  onPress?: () => void;
+  /** By default, a row with `onPress` and nothing else at its end has one. */
+  hasChevron?: boolean;
+  /** Makes the row a checkbox, with a check mark at its end. */
+  isChecked?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  children,
+  onPress,
+  isChecked,
+  hasChevron = Boolean(onPress) && !trailing && isChecked === undefined,
+  accessibilityLabel,
+}: ListRowProps): ReactElement {
+  const row = (
+    <RowFrame>
+      <Row gap={spacing.md} style={styles.row}>
+        {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+        <Stack fills gap={2}>
+          <Text variant="rowTitle">{title}</Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {children ? (
+            <Stack gap={spacing.sm} style={styles.details}>
+              {children}
+            </Stack>
+          ) : null}
+        </Stack>
+        {value ? (
+          <Text variant="rowTitle" align="right" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+        {trailing}
+        {isChecked !== undefined && (
+          <Icon
+            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+            size={24}
+            tone={isChecked ? 'primary' : 'neutral'}
+          />
+        )}
+        {hasChevron && <Icon name="chevron-forward" size={18} tone="neutral" />}
+      </Row>
+    </RowFrame>
+  );
+  if (!onPress) return row;
+  return (
+    <Touchable
+      onPress={onPress}
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      aria-label={accessibilityLabel}
+    >
+      {row}
+    </Touchable>
+  );
+}
+
+interface KeyValueRowProps {
+  label: string;
+  value: string;
+  tone?: Tone;
+}
+
+export function KeyValueRow({ label, value, tone }: KeyValueRowProps): ReactElement {
+  return (
+    <RowFrame>
+      <Row accessible gap={spacing.lg} align="flex-start" justify="space-between">
+        <Text tone="neutral" style={styles.label}>
+          {label}
+        </Text>
+        <Text weight="semibold" tone={tone} align="right" style={styles.keyedValue}>
+          {value}
+        </Text>
+      </Row>
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TARGET_SIZE },
+  details: { marginTop: spacing.xs },
+  value: { maxWidth: '45%' },
+  label: { maxWidth: '60%' },
+  keyedValue: { flex: 1 },
+});

@@ -1,0 +1,91 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColors } from '../theme/ThemeProvider';
+import { spacing } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Replaces the back button. */
+  leading?: ReactNode;
+  /** Icon buttons, an `OverflowMenu` or a `TermPicker`. */
+  actions?: ReactNode;
+  /** Stays below the title: a search field, filter chips, a dropdown. */
+  toolbar?: ReactNode;
+  /** `UnderlineTabs`. */
+  tabs?: ReactNode;
+}
+
+export function useIsTabScreen(): boolean {
+  return use(NavigationContext)?.getState().type === 'tab';
+}
+
+/** A tab's header has a large title; a pushed screen's has a back button. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading,
+  actions,
+  toolbar,
+  tabs,
+}: ScreenHeaderProps): ReactElement {
+  const navigation = use(NavigationContext);
+  const isTabScreen = useIsTabScreen();
+  const hasBackButton = use(NavigationRouteContext) !== undefined && !isTabScreen && !leading;
+  const { top } = useSafeAreaInsets();
+  const { surface } = useColors();
+  return (
+    <View style={{ paddingTop: top, backgroundColor: surface }}>
+      <Row gap={leading ? spacing.md : 0} style={[styles.bar, hasBackButton && styles.withBack]}>
+        {leading}
+        {hasBackButton && (
+          <IconButton icon="chevron-back" label="Back" onPress={() => navigation?.goBack()} />
+        )}
+        <Stack fills gap={0}>
+          <Text
+            role="heading"
+            variant={hasBackButton || leading ? 'section' : 'title'}
+            numberOfLines={subtitle ? 1 : 2}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {actions ? (
+          <Row gap={0} style={styles.actions}>
+            {actions}
+          </Row>
+        ) : null}
+      </Row>
+      {toolbar ? (
+        <Stack gap={spacing.xs} style={[styles.toolbar, !tabs && styles.lastToolbar]}>
+          {toolbar}
+        </Stack>
+      ) : null}
+      {tabs}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 60,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+  withBack: { paddingLeft: spacing.xs },
+  actions: { maxWidth: '55%', paddingLeft: spacing.xs },
+  toolbar: { paddingHorizontal: spacing.lg },
+  lastToolbar: { paddingBottom: spacing.sm },
+});

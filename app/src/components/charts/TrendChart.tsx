@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+
+import type { Tone } from '../../theme/colors';
+import { useColors } from '../../theme/ThemeProvider';
+import { fontFamilies } from '../../theme/tokens';
+import { Text } from '../Text';
+import type { ChartPoint } from './ProjectionChart';
+import { useChartWidth } from './useChartWidth';
+
+const VALUE_LABEL_WIDTH = 56;
+/** Room above the highest point for its label, as a share of the scale. */
+const HEADROOM_FACTOR = 1.25;
+
+interface TrendChartProps {
+  points: ChartPoint[];
+  /** The top of the scale, which starts at 0. Defaults to the largest value. */
+  maxValue?: number;
+  height?: number;
+  tone?: Tone;
+  formatValue?: (value: number) => string;
+}
+
+/** A few labelled values over time, such as one per term. */
+export function TrendChart({
+  points,
+  maxValue = 0,
+  height = 120,
+  tone = 'primary',
+  formatValue = String,
+}: TrendChartProps): ReactElement {
+  const colors = useColors();
+  const [width, onLayout] = useChartWidth();
+  const step = width / Math.max(points.length, 1);
+  const color = colors[tone].text;
+  const data = points.map(({ label, value }) => ({
+    label,
+    value,
+    dataPointLabelComponent: () => (
+      <Text
+        variant="caption"
+        tone="default"
+        weight="semibold"
+        align="center"
+        allowFontScaling={false}
+      >
+        {formatValue(value)}
+      </Text>
+    ),
+  }));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={points.map(({ label, value }) => `${label} ${formatValue(value)}`).join(', ')}
+      onLayout={onLayout}
+      style={{ overflow: 'hidden' }}
+    >
+      <LineChart
+        data={data}
+        width={width}
+        height={height}
+        maxValue={(Math.max(maxValue, ...points.map(({ value }) => value)) || 1) * HEADROOM_FACTOR}
+        spacing={step}
+        initialSpacing={step / 2}
+        endSpacing={0}
+        disableScroll
+        areaChart
+        color={color}
+        thickness={3}
+        startFillColor={color}
+        endFillColor={color}
+        startOpacity={0.2}
+        endOpacity={0}
+        dataPointsColor={color}
+        dataPointsRadius={4.5}
+        dataPointLabelWidth={VALUE_LABEL_WIDTH}
+        dataPointLabelShiftY={-18}
+        hideRules
+        hideYAxisText
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisColor={colors.border}
+        xAxisLabelTextStyle={{
+          color: colors.textSecondary,
+          fontFamily: fontFamilies.regular,
+          fontSize: 11,
+        }}
+      />
+    </View>
+  );
+}

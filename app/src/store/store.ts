@@ -1,0 +1,14 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+
+import { rootReducer, type RootState } from './rootReducer';
+
+export type AppStore = Store<RootState>;
+
+export function createAppStore(): AppStore {
+  return configureStore({ reducer: rootReducer });
+}
+
+export const useAppStore = useStore.withTypes<AppStore>();
+export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+export const useAppSelector = useSelector.withTypes<RootState>();
