@@ -1,0 +1,64 @@
+import type { CommandInput } from '@sopan/domain/commands/commandTable';
+import type { UploadedFile } from '@sopan/domain/files/types';
+import type { PersonInput } from '@sopan/domain/people/schemas';
+import {
+  type AccessGrant,
+  accessGrantCollection,
+  type Membership,
+  membershipCollection,
+} from '@sopan/domain/people/types';
+import { pick } from 'es-toolkit';
+
+import type { College, Member } from './college';
+import { runCommand } from './commands';
+import { readStoredDocument, waitForDocument } from './database';
+
+type MemberKey = Pick<Membership, 'institutionId' | 'id'>;
+
+export function readMembership(
+  { institutionId, id }: MemberKey,
+  isReady?: (membership: Membership) => boolean,
+): Promise<Membership> {
+  return waitForDocument(membershipCollection.getDocumentPath(institutionId, id), isReady);
+}
+
+export function readGrant({ institutionId, userId }: Member): Promise<AccessGrant | undefined> {
+  return readStoredDocument(accessGrantCollection.getDocumentPath(institutionId, userId));
+}
+
+/** By default a student without an e-mail. */
+export async function invitePerson(
+  { admin, programme, institutionId }: College,
+  fields: Partial<CommandInput<'invitePerson'>> = {},
+): Promise<Membership> {
+  const { membershipId } = await runCommand(admin, 'invitePerson', {
+    role: 'student',
+    name: 'Gautam Das',
+    email: null,
+    rollNumber: 'CS900',
+    programmeId: programme.id,
+    batch: '2025',
+    section: 'B',
+    mentorId: null,
+    childId: null,
+    ...fields,
+  });
+  return readMembership({ institutionId, id: membershipId });
+}
+
+export function updatePerson(
+  { admin }: College,
+  member: Membership,
+  fields: Partial<PersonInput>,
+): Promise<null> {
+  return runCommand(admin, 'updatePerson', {
+    ...pick(member, ['role', 'name', 'email', 'rollNumber', 'programmeId', 'batch', 'section']),
+    membershipId: member.id,
+    mentorId: member.mentor?.id ?? null,
+    ...fields,
+  });
+}
+
+export function buildRosterFile(lines: string[]): UploadedFile {
+  return { fileName: 'roster.csv', base64: Buffer.from(lines.join('\n')).toString('base64') };
+}
