@@ -85,3 +85,7 @@ export function copyPlan(plan: PlanContent, options: CopyPlanOptions): PlanConte
     })),
   };
 }
+
+export function isEmptyPlan({ outcomes, assessments }: PlanContent): boolean {
+  return outcomes.length === 0 && assessments.length === 0;
+}

@@ -2,10 +2,14 @@ import { extname } from 'node:path';
 
 import { RefusalError } from '@sopan/domain/errors';
 import type { Worksheet } from '@sopan/domain/files/types';
+import { maxBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
 
+/** The comma is last, so that it loses a tie: it also occurs in names and decimals. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_LINE_COUNT = 100;
 const MAX_UNZIPPED_SIZE_BYTES = 40 * 1024 * 1024;
 /** The precision that spreadsheets show; later digits are binary noise (7.3000000000000007). */
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -35,11 +39,27 @@ function decodeText(content: Buffer): string {
   }
 }
 
+/**
+ * The delimiter that splits the most lines. Papa's own guess compares field counts, which a title
+ * above the header and decimal commas both mislead.
+ */
+function findDelimiter(text: string): string | undefined {
+  return maxBy(DELIMITERS, (delimiter) => {
+    const { data } = Papa.parse<string[]>(text, {
+      delimiter,
+      newline: '\n',
+      preview: SAMPLE_LINE_COUNT,
+    });
+    return data.filter((row) => row.length > 1).length;
+  });
+}
+
 function readCsv(fileName: string, content: Buffer): Worksheet[] {
   const text = decodeText(content).replace(/\r\n?/g, '\n');
-  // Detected apart from the parse, which must keep empty lines for the row numbers to be right.
-  const { delimiter } = Papa.parse(text, { skipEmptyLines: 'greedy', preview: 1 }).meta;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: findDelimiter(text),
+    newline: '\n',
+  });
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
     throw createFileError(
