@@ -4,7 +4,6 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -65,6 +64,7 @@ function ThemedApp({ navigationRef }: Pick<AppProps, 'navigationRef'>): ReactEle
   );
 }
 
+/** Needs a `SafeAreaProvider` above it. */
 export function App({ services: deviceServices, navigationRef }: AppProps): ReactElement {
   const [store] = useState(createAppStore);
   const [services] = useState(() => ({
@@ -79,9 +79,7 @@ export function App({ services: deviceServices, navigationRef }: AppProps): Reac
       <StoreProvider store={store}>
         <FeaturesContext value={features}>
           <LinkProvider>
-            <SafeAreaProvider>
-              <ThemedApp navigationRef={navigationRef} />
-            </SafeAreaProvider>
+            <ThemedApp navigationRef={navigationRef} />
           </LinkProvider>
         </FeaturesContext>
       </StoreProvider>

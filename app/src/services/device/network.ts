@@ -1,0 +1,24 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type { NetworkStatus } from '../deviceServices';
+
+export function createNetworkStatus(): NetworkStatus {
+  // The default reachability probe polls a Google address; the link state is enough here.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  let isOnline = true;
+  const listeners = new Set<(isOnline: boolean) => void>();
+  NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === null || isConnected === isOnline) return;
+    isOnline = isConnected;
+    listeners.forEach((listener) => listener(isConnected));
+  });
+
+  return {
+    isOnline: () => isOnline,
+    subscribe: (onChange) => {
+      listeners.add(onChange);
+      return () => void listeners.delete(onChange);
+    },
+  };
+}

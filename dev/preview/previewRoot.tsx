@@ -1,0 +1,92 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import { App } from '@sopan/app/src/App';
+import type { RootStackParamList } from '@sopan/app/src/navigation/types';
+import type { DeviceServices, PushService } from '@sopan/app/src/services/deviceServices';
+import type { FirebaseClient } from '@sopan/app/src/services/firebaseClient';
+import { randomUUID } from 'expo-crypto';
+import { browserLocalPersistence, type Persistence, signInWithCustomToken } from 'firebase/auth';
+import type { ComponentType } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles } from './browserFiles';
+import type { PreviewControls } from './previewControls';
+
+const PHONE_INSETS = { top: 44, bottom: 24, left: 0, right: 0 };
+const MAX_PHONE_WIDTH = 430;
+
+const browserPush: PushService = {
+  getPermission: async () => 'undetermined',
+  requestPermission: async () => 'denied',
+  getDeviceToken: () => Promise.reject(new Error('The browser preview has no push token')),
+  takeInitialTap: async () => null,
+  subscribeToTaps: () => () => undefined,
+};
+
+function createEmitter<Value>(): {
+  emit: (value: Value) => void;
+  subscribe: (listener: (value: Value) => void) => () => void;
+} {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+/** The app at phone size in a browser, with stand-ins for what a browser lacks. */
+export function createPreviewRoot(
+  connectFirebase: (persistence: Persistence) => FirebaseClient,
+): ComponentType {
+  const navigationRef = createNavigationContainerRef<RootStackParamList>();
+  const networkChanges = createEmitter<boolean>();
+  const openedUrls = createEmitter<string>();
+  let isOnline = true;
+
+  const services: DeviceServices = {
+    firebase: connectFirebase(browserLocalPersistence),
+    storage: AsyncStorage,
+    network: { isOnline: () => isOnline, subscribe: networkChanges.subscribe },
+    files: browserFiles,
+    DatePicker: BrowserDatePicker,
+    push: browserPush,
+    links: { getInitialUrl: async () => null, subscribe: openedUrls.subscribe },
+    playHaptic: () => undefined,
+    createUuid: randomUUID,
+  };
+
+  const controls: PreviewControls = {
+    signIn: async (token) => void (await signInWithCustomToken(services.firebase.auth, token)),
+    isReady: () => navigationRef.isReady(),
+    navigate: (routeName, params) =>
+      navigationRef.dispatch(CommonActions.navigate(routeName, params)),
+    setOnline: (isNowOnline) => {
+      isOnline = isNowOnline;
+      networkChanges.emit(isNowOnline);
+    },
+    openUrl: openedUrls.emit,
+    // Chromium applies this property only while it emulates a phone.
+    setTextScale: (textScale) =>
+      document.body.style.setProperty('text-size-adjust', `${textScale * 100}%`),
+  };
+  window.sopanPreview = controls;
+  window.addEventListener('online', () => controls.setOnline(true));
+  window.addEventListener('offline', () => controls.setOnline(false));
+
+  return function PreviewRoot() {
+    return (
+      <SafeAreaInsetsContext value={PHONE_INSETS}>
+        <View
+          style={{ flex: 1, width: '100%', maxWidth: MAX_PHONE_WIDTH, marginHorizontal: 'auto' }}
+        >
+          <App services={services} navigationRef={navigationRef} />
+        </View>
+      </SafeAreaInsetsContext>
+    );
+  };
+}
