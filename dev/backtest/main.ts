@@ -39,7 +39,10 @@ function predictLineOverDates({ scores, termEndDayOffset }: StudentHistory): Pre
     sumBy(scores, ({ dayOffset, scorePct }) => (dayOffset - meanDay) * (scorePct - meanPct)) /
     sumBy(scores, ({ dayOffset }) => (dayOffset - meanDay) ** 2);
   const getFittedPct = (dayOffset: number): number => meanPct + slope * (dayOffset - meanDay);
-  const squaredError = sumBy(scores, ({ dayOffset, scorePct }) => (scorePct - getFittedPct(dayOffset)) ** 2);
+  const squaredError = sumBy(
+    scores,
+    ({ dayOffset, scorePct }) => (scorePct - getFittedPct(dayOffset)) ** 2,
+  );
   const deviation = Math.sqrt(squaredError / (scores.length - 1));
   const projectedPct = clamp(getFittedPct(termEndDayOffset), 0, 100);
   return { projectedPct, lowPct: projectedPct - deviation, highPct: projectedPct + deviation };
@@ -71,19 +74,38 @@ function formatShare(flags: boolean[]): string {
   return flags.length === 0 ? '–' : `${(100 * mean(flags.map(Number))).toFixed(0)}%`;
 }
 
-function evaluatePredictor(predict: Predictor, histories: StudentHistory[], seenCount: number): object {
+function evaluatePredictor(
+  predict: Predictor,
+  histories: StudentHistory[],
+  seenCount: number,
+): object {
   const outcomes = histories.flatMap((history) => {
     const prediction = predict({ ...history, scores: history.scores.slice(0, seenCount) });
     const finalPct = sumBy(history.scores, ({ scorePct, weightPct }) => scorePct * weightPct) / 100;
     if (!prediction) return [];
-    return [{ ...prediction, finalPct, isFlagged: isAtRisk(prediction), isFailing: isAtRisk({ projectedPct: finalPct }) }];
+    return [
+      {
+        ...prediction,
+        finalPct,
+        isFlagged: isAtRisk(prediction),
+        isFailing: isAtRisk({ projectedPct: finalPct }),
+      },
+    ];
   });
   return {
     students: outcomes.length,
-    'mean error': meanBy(outcomes, ({ projectedPct, finalPct }) => Math.abs(projectedPct - finalPct)).toFixed(1),
-    'in range': formatShare(outcomes.map(({ lowPct, highPct, finalPct }) => lowPct <= finalPct && finalPct <= highPct)),
-    'flags right': formatShare(outcomes.filter(({ isFlagged }) => isFlagged).map(({ isFailing }) => isFailing)),
-    'failures found': formatShare(outcomes.filter(({ isFailing }) => isFailing).map(({ isFlagged }) => isFlagged)),
+    'mean error': meanBy(outcomes, ({ projectedPct, finalPct }) =>
+      Math.abs(projectedPct - finalPct),
+    ).toFixed(1),
+    'in range': formatShare(
+      outcomes.map(({ lowPct, highPct, finalPct }) => lowPct <= finalPct && finalPct <= highPct),
+    ),
+    'flags right': formatShare(
+      outcomes.filter(({ isFlagged }) => isFlagged).map(({ isFailing }) => isFailing),
+    ),
+    'failures found': formatShare(
+      outcomes.filter(({ isFailing }) => isFailing).map(({ isFlagged }) => isFlagged),
+    ),
   };
 }
 
@@ -92,9 +114,14 @@ if (datasetPath === undefined) {
   console.error('Usage: npm run backtest -- SCORES.json (the format is in docs/calculations.md)');
   process.exit(2);
 }
-const histories = listCompleteHistories(JSON.parse(readFileSync(datasetPath, 'utf8')) as DatasetCourse[]);
+const histories = listCompleteHistories(
+  JSON.parse(readFileSync(datasetPath, 'utf8')) as DatasetCourse[],
+);
 for (const seenCount of SEEN_COUNTS) {
   console.log(`After ${seenCount} assessments`);
-  const rows = Object.entries(PREDICTORS).map(([name, predict]) => [name, evaluatePredictor(predict, histories, seenCount)]);
+  const rows = Object.entries(PREDICTORS).map(([name, predict]) => [
+    name,
+    evaluatePredictor(predict, histories, seenCount),
+  ]);
   console.table(Object.fromEntries(rows));
 }

@@ -29,7 +29,11 @@ test('follows the plain line when damping is off', () => {
 });
 
 test('is final, with no range, when the weights reach 100', () => {
-  expect(predictEndTerm(buildScores([40, 80], 50))).toEqual({ projectedPct: 60, lowPct: 60, highPct: 60 });
+  expect(predictEndTerm(buildScores([40, 80], 50))).toEqual({
+    projectedPct: 60,
+    lowPct: 60,
+    highPct: 60,
+  });
 });
 
 test('limits the range to what is still reachable', () => {
@@ -43,11 +47,15 @@ test('keeps 0 ≤ low ≤ projected ≤ high ≤ 100 for any scores', () => {
     weightPct: fc.integer({ min: 1, max: 20 }),
   });
   fc.assert(
-    fc.property(fc.array(score, { minLength: 2, maxLength: 5 }), fc.boolean(), (scores, isDamped) => {
-      const { lowPct, projectedPct, highPct } = predictEndTerm(scores, { isDamped })!;
-      const bounds = [0, lowPct, projectedPct, highPct, 100];
-      expect(bounds).toEqual([...bounds].sort((left, right) => left - right));
-    }),
+    fc.property(
+      fc.array(score, { minLength: 2, maxLength: 5 }),
+      fc.boolean(),
+      (scores, isDamped) => {
+        const { lowPct, projectedPct, highPct } = predictEndTerm(scores, { isDamped })!;
+        const bounds = [0, lowPct, projectedPct, highPct, 100];
+        expect(bounds).toEqual([...bounds].sort((left, right) => left - right));
+      },
+    ),
     { seed: 4, numRuns: 500 },
   );
 });

@@ -19,11 +19,20 @@ import { type CourseFixture, createCourse, writeCells } from './courses';
 import { waitForDocument } from './database';
 
 /** The paths of the reports that a course of `college.programme` feeds, for `college.student`. */
-export function getReportPaths({ institutionId, term, programme, student }: College, courseId: string) {
+export function getReportPaths(
+  { institutionId, term, programme, student }: College,
+  courseId: string,
+) {
   return {
     course: courseReportCollection.getDocumentPath(institutionId, courseId),
-    student: studentReportCollection.getDocumentPath(institutionId, getStudentReportId(term.id, student.id)),
-    programme: programmeReportCollection.getDocumentPath(institutionId, getProgrammeReportId(term.id, programme.id)),
+    student: studentReportCollection.getDocumentPath(
+      institutionId,
+      getStudentReportId(term.id, student.id),
+    ),
+    programme: programmeReportCollection.getDocumentPath(
+      institutionId,
+      getProgrammeReportId(term.id, programme.id),
+    ),
     institution: institutionReportCollection.getDocumentPath(institutionId, term.id),
   };
 }
@@ -43,5 +52,9 @@ export async function createAtRiskCourse(
     getRecommendationPath(college, 'atRisk', college.faculty.id),
     ({ sourceIds }) => sourceIds.includes(course.id),
   );
-  return { course, recommendation, findingId: recommendation.findingsBySourceId[course.id]![0]!.id };
+  return {
+    course,
+    recommendation,
+    findingId: recommendation.findingsBySourceId[course.id]![0]!.id,
+  };
 }

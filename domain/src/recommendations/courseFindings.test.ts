@@ -76,12 +76,20 @@ test('low attendance says how many classes in a row restore it', () => {
 
 test('practise fundamentals looks only at Bloom 1–2', () => {
   const items = [buildItem('q1', { bloomLevel: 2 }), buildItem('q2', { bloomLevel: 3 })];
-  const rows = [{ q1: 5, q2: 10 }, { q1: 6, q2: 0 }];
-  expect(listTargets('practiseFundamentals', { assessments: [buildAssessment({ items })], rows })).toEqual(['student1']);
+  const rows = [
+    { q1: 5, q2: 10 },
+    { q1: 6, q2: 0 },
+  ];
+  expect(
+    listTargets('practiseFundamentals', { assessments: [buildAssessment({ items })], rows }),
+  ).toEqual(['student1']);
 });
 
 test.each([
-  [[70, 60, 50], ['student1', 'mentor1']],
+  [
+    [70, 60, 50],
+    ['student1', 'mentor1'],
+  ],
   [[70, 60, 51], []],
   [[70, 70, 30], []],
 ])('falling marks for %j goes to %j', ([test1 = 0, test2 = 0, test3 = 0], expected) => {
@@ -104,12 +112,23 @@ test('plan gaps name a CO without items or mapping, and the lack of Bloom 5–6'
 test('a PO below its target names the CO that lowers it', () => {
   const sources = buildCourseSources({
     outcomes: [buildOutcome('co1'), buildOutcome('co2')],
-    assessments: [buildAssessment({ items: [buildItem('q1'), buildItem('q2', { coIds: ['co2'] })] })],
+    assessments: [
+      buildAssessment({ items: [buildItem('q1'), buildItem('q2', { coIds: ['co2'] })] }),
+    ],
     rows: [{ q1: 9, q2: 1 }],
   });
   const entries = [buildProgrammeCourseEntry(computeCourseResults(sources))];
-  const programme = { id: 'cse', name: 'Computing', code: 'CSE', outcomes: sources.programmeOutcomes };
-  const findings = findPosBelowTarget(summarizeProgramme(programme, entries, DEFAULT_SETTINGS), 'term1', entries);
+  const programme = {
+    id: 'cse',
+    name: 'Computing',
+    code: 'CSE',
+    outcomes: sources.programmeOutcomes,
+  };
+  const findings = findPosBelowTarget(
+    summarizeProgramme(programme, entries, DEFAULT_SETTINGS),
+    'term1',
+    entries,
+  );
   expect(findings.map(({ evidence }) => evidence)).toEqual([
     '1.50 against a target of 2.00. Lowered most by CS301 CO2 (level 0).',
   ]);

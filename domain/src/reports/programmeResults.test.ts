@@ -30,7 +30,9 @@ test('a programme PO pools the mapped COs of all its courses', () => {
 });
 
 test('a programme counts a student who is at risk in two courses once', () => {
-  expect(summarizeCourses(computeCourse(10), computeCourse(20)).atRiskStudentIds).toEqual(['student1']);
+  expect(summarizeCourses(computeCourse(10), computeCourse(20)).atRiskStudentIds).toEqual([
+    'student1',
+  ]);
 });
 
 test('the institution counts a student who is at risk in two programmes once', () => {

@@ -3,11 +3,15 @@ import { getAssessmentMaxMarks, scoreAssessment } from './assessmentScore';
 
 const plainPaper = buildAssessment();
 const eitherOrPaper = buildAssessment({
-  choiceGroups: [{ id: 'choice', bestCount: 1, questions: [{ itemIds: ['q1'] }, { itemIds: ['q2'] }] }],
+  choiceGroups: [
+    { id: 'choice', bestCount: 1, questions: [{ itemIds: ['q1'] }, { itemIds: ['q2'] }] },
+  ],
 });
 const subPartPaper = buildAssessment({
   items: [buildItem('q1a', { maxMarks: 5 }), buildItem('q1b', { maxMarks: 5 }), buildItem('q2')],
-  choiceGroups: [{ id: 'choice', bestCount: 1, questions: [{ itemIds: ['q1a', 'q1b'] }, { itemIds: ['q2'] }] }],
+  choiceGroups: [
+    { id: 'choice', bestCount: 1, questions: [{ itemIds: ['q1a', 'q1b'] }, { itemIds: ['q2'] }] },
+  ],
 });
 
 test.each([
@@ -38,7 +42,9 @@ test('one full-marks sub-part does not beat a whole answer', () => {
 });
 
 test('a blank sub-part of the chosen question is required', () => {
-  expect(scoreAssessment(subPartPaper, buildCells({ q1a: 5 })).blankRequiredItemIds).toEqual(['q1b']);
+  expect(scoreAssessment(subPartPaper, buildCells({ q1a: 5 })).blankRequiredItemIds).toEqual([
+    'q1b',
+  ]);
 });
 
 test('the maximum counts only the best N of a choice group', () => {

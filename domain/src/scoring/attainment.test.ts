@@ -24,7 +24,9 @@ test.each([
   ['only COs without scores', [buildCo(null, 3)], 'noMarks', null],
   ['no mapped CO', [], 'notMapped', null],
 ])('a PO with %s', (_, coResults, status, attainment) => {
-  expect(computePoResults([PO1], coResults, 'weightedMean')).toMatchObject([{ status, attainment }]);
+  expect(computePoResults([PO1], coResults, 'weightedMean')).toMatchObject([
+    { status, attainment },
+  ]);
 });
 
 test.each([

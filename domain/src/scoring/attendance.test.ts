@@ -2,7 +2,12 @@ import { buildCells } from '../testing/courseBuilders';
 import { countClassesToRestore, getAttendanceTotal, isAttendanceShort } from './attendance';
 
 test('counts only the sessions in which the student is marked', () => {
-  const cells = buildCells({ session_1: 'present', session_2: 'absent', session_3: null, q1: 'absent' });
+  const cells = buildCells({
+    session_1: 'present',
+    session_2: 'absent',
+    session_3: null,
+    q1: 'absent',
+  });
   expect(getAttendanceTotal(cells)).toEqual({ presentCount: 1, sessionCount: 2 });
 });
 

@@ -62,21 +62,22 @@ export function buildCourseSources({
   enrolmentOverrides = {},
   ...plan
 }: SourceOptions): CourseSources {
-  const records = rows.map((row, index) => ({ studentId: `student${index + 1}`, cells: buildCells(row) }));
-  const enrolments = records.map(
-    ({ studentId }, index): Enrolment => ({
-      studentId,
-      name: `Student ${index + 1}`,
-      rollNumber: `CS${index + 1}`,
-      status: 'enrolled',
-      section: 'A',
-      labBatch: null,
-      programmeId: 'cse',
-      batch: '2025',
-      mentorId: 'mentor1',
-      ...enrolmentOverrides[studentId],
-    }),
-  );
+  const records = rows.map((row, index) => ({
+    studentId: `student${index + 1}`,
+    cells: buildCells(row),
+  }));
+  const enrolments = records.map(({ studentId }, index): Enrolment => ({
+    studentId,
+    name: `Student ${index + 1}`,
+    rollNumber: `CS${index + 1}`,
+    status: 'enrolled',
+    section: 'A',
+    labBatch: null,
+    programmeId: 'cse',
+    batch: '2025',
+    mentorId: 'mentor1',
+    ...enrolmentOverrides[studentId],
+  }));
   const studentIds = records.map(({ studentId }) => studentId);
   return {
     course: {
@@ -87,7 +88,12 @@ export function buildCourseSources({
       title: 'Data Structures',
       faculty: [{ id: 'faculty1', name: 'Meera Iyer' }],
     },
-    plan: { outcomes: [buildOutcome('co1')], assessments: [buildAssessment()], assessmentGroups: [], ...plan },
+    plan: {
+      outcomes: [buildOutcome('co1')],
+      assessments: [buildAssessment()],
+      assessmentGroups: [],
+      ...plan,
+    },
     roster: {
       courseId: 'course1',
       termId: 'term1',

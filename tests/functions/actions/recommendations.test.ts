@@ -31,8 +31,12 @@ async function setThirdTest(test3: number | null) {
 /** The number of open findings in each of the mentor's at-risk recommendations. */
 async function countOpenFindings() {
   const stored = await readStoredDocuments(recommendationCollection.getPath(college.institutionId));
-  const own = stored.filter(({ ruleCode, targetId }) => ruleCode === 'atRisk' && targetId === college.faculty.id);
-  return listOpenRecommendations(own, [...MODULE_NAMES], null).map(({ findings }) => findings.length);
+  const own = stored.filter(
+    ({ ruleCode, targetId }) => ruleCode === 'atRisk' && targetId === college.faculty.id,
+  );
+  return listOpenRecommendations(own, [...MODULE_NAMES], null).map(
+    ({ findings }) => findings.length,
+  );
 }
 
 test('recomputing ten times creates no second recommendation', async () => {

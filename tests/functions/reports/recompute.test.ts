@@ -35,7 +35,8 @@ beforeEach(async () => {
 test('the trigger carries marks to the course, student, programme and institution reports', async () => {
   const institutionReport = await waitForDocument(
     paths.institution,
-    (report) => report.summaryByProgrammeId[college.programme.id]?.poResults[0]?.status === 'computed',
+    (report) =>
+      report.summaryByProgrammeId[college.programme.id]?.poResults[0]?.status === 'computed',
   );
 
   expect([
@@ -63,7 +64,10 @@ test('a deleted course leaves every report', async () => {
   requestRecompute(batch, college.institutionId, course.id);
 
   await batch.commit();
-  await waitForDocument(paths.institution, (report) => !report.summaryByProgrammeId?.[college.programme.id]);
+  await waitForDocument(
+    paths.institution,
+    (report) => !report.summaryByProgrammeId?.[college.programme.id],
+  );
 
   expect([
     await readStoredDocument(paths.course),
@@ -86,10 +90,17 @@ test('a rebuild repairs a damaged student report', async () => {
 test('marks are announced once, and only for complete rows', async () => {
   await recompute();
 
-  await writeCells(course, { [college.student.id]: { q1: 9 }, [college.students[1]!.id]: { q1: 4 } });
+  await writeCells(course, {
+    [college.student.id]: { q1: 9 },
+    [college.students[1]!.id]: { q1: 4 },
+  });
   await recompute();
 
-  const events = await readStoredDocuments(notificationEventCollection.getPath(college.institutionId));
-  const recipientIds = events.flatMap(({ recipients }) => recipients.map(({ membershipId }) => membershipId));
+  const events = await readStoredDocuments(
+    notificationEventCollection.getPath(college.institutionId),
+  );
+  const recipientIds = events.flatMap(({ recipients }) =>
+    recipients.map(({ membershipId }) => membershipId),
+  );
   expect(recipientIds).toEqual([college.student.id]);
 });

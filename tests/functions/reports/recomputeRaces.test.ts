@@ -36,14 +36,16 @@ async function readStoredMarks(course: CourseFixture) {
   return [
     (await readStoredDocument(paths.student))?.resultByCourseId[course.id]?.total.earnedMarks,
     (await readStoredDocument(paths.course))?.bloomProfile[3]?.earnedMarks,
-    (await readStoredDocument(paths.programme))?.entryByCourseId[course.id]?.bloomProfile[3]?.earnedMarks,
+    (await readStoredDocument(paths.programme))?.entryByCourseId[course.id]?.bloomProfile[3]
+      ?.earnedMarks,
   ];
 }
 
 test('runs that arrive in reverse order leave the latest marks', async () => {
   const course = await createCourse(college);
 
-  for (const run of (await prepareRuns(course, [1, 2, 3, 4])).reverse()) await commitRecompute(dependencies, run);
+  for (const run of (await prepareRuns(course, [1, 2, 3, 4])).reverse())
+    await commitRecompute(dependencies, run);
 
   expect(await readStoredMarks(course)).toEqual([4, 4, 4]);
 });
@@ -59,7 +61,10 @@ test('a mark that goes 5, 8, 5 ends at 5 when the run for 8 arrives last', async
 
 test('concurrent and repeated runs of two courses with shared students keep both results', async () => {
   const [firstCourse, secondCourse] = [await createCourse(college), await createCourse(college)];
-  const runs = [...(await prepareRuns(firstCourse, [1, 3])), ...(await prepareRuns(secondCourse, [6, 9]))];
+  const runs = [
+    ...(await prepareRuns(firstCourse, [1, 3])),
+    ...(await prepareRuns(secondCourse, [6, 9])),
+  ];
 
   await Promise.all([...runs, ...runs].reverse().map((run) => commitRecompute(dependencies, run)));
 
@@ -77,6 +82,8 @@ test('a run that changes no result still advances the guard', async () => {
 
   await commitRecompute(dependencies, run);
 
-  const state = await readStoredDocument(recomputeStateCollection.getDocumentPath(college.institutionId, course.id));
+  const state = await readStoredDocument(
+    recomputeStateCollection.getDocumentPath(college.institutionId, course.id),
+  );
   expect(state?.sourceReadTime).toBeGreaterThanOrEqual(run.readTime);
 });
