@@ -74,3 +74,8 @@ export function getCourseKey({ institutionId, membershipId, courseId }: CourseAd
 export function getRecordKey(address: RecordAddress): string {
   return `${getCourseKey(address)}/${address.studentId}`;
 }
+
+/** False once the user has changed the cell again while `edit` was being sent. */
+export function isSameEdit(queuedEdit: QueuedEdit | undefined, edit: QueuedEdit): boolean {
+  return queuedEdit?.deviceTime === edit.deviceTime && queuedEdit.value === edit.value;
+}

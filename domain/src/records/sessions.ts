@@ -1,7 +1,7 @@
-import { compact, uniqBy } from 'es-toolkit';
+import { attempt, compact, uniqBy } from 'es-toolkit';
 
 import type { Enrolment } from '../courses/types';
-import { type CalendarDate, formatDate } from '../dates';
+import { type CalendarDate, formatDate, isCalendarDate } from '../dates';
 import { compareNaturally } from '../text';
 import { type CellsById, SESSION_CELL_PREFIX } from './types';
 
@@ -44,11 +44,16 @@ export function isSessionCellId(cellId: string): boolean {
   return cellId.startsWith(SESSION_CELL_PREFIX);
 }
 
-/** Returns null for a mark's cell id. */
+function decodeName(encodedName: string | undefined): string | null {
+  if (!encodedName) return null;
+  const [, name] = attempt(() => decodeURIComponent(encodedName));
+  return name ?? encodedName;
+}
+
+/** Returns null for a mark's cell id, and for a date that does not exist. */
 export function parseSessionCellId(cellId: string): AttendanceSession | null {
   const [, date, period, section, labBatch] = SESSION_CELL_PATTERN.exec(cellId) ?? [];
-  if (date === undefined) return null;
-  const decodeName = (text?: string): string | null => (text ? decodeURIComponent(text) : null);
+  if (date === undefined || !isCalendarDate(date)) return null;
   return {
     date,
     period: Number(period),
