@@ -1,0 +1,81 @@
+import type { Term } from '@sopan/domain/institution/types';
+import { uniq } from 'es-toolkit';
+import { type ReactElement, useEffect, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { useFacultyCourses } from '../../hooks/useCourseData';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNow } from '../../hooks/useNow';
+import { usePrefetch } from '../../hooks/useRead';
+import { useReadStore } from '../../hooks/useReadStore';
+import { useSession } from '../../hooks/useSession';
+import { useSyncQueue } from '../../hooks/useSyncQueue';
+import { describeCourse, describeCoursePlan, describeCourseRoster } from '../../services/courses';
+import { describeCourseRecords } from '../../services/studentRecords';
+
+/** Lets Home load first. */
+const START_DELAY_MS = 3_000;
+const MAX_CACHE_AGE_MS = 3 * 3_600_000;
+const CHECK_INTERVAL_MS = 10 * 60_000;
+
+function TermPrefetch({ termId }: { termId: string }): null {
+  const { institutionId } = useSession();
+  const store = useReadStore();
+  const { data: courses, cachedAt } = useFacultyCourses(termId);
+  const isLive = useIsOnline() && cachedAt === null;
+  const checkedAt = useNow(CHECK_INTERVAL_MS);
+  useEffect(() => {
+    if (!isLive) return;
+    const describers = [
+      describeCourse,
+      describeCoursePlan,
+      describeCourseRoster,
+      describeCourseRecords,
+    ];
+    for (const { id } of courses ?? []) {
+      for (const describe of describers) {
+        void store.prefetch(describe(institutionId, id), MAX_CACHE_AGE_MS);
+      }
+    }
+  }, [store, institutionId, courses, isLive, checkedAt]);
+  return null;
+}
+
+/** An edit leaves the queue when it syncs, so its course's cached records must follow at once. */
+function useEditedCourseListeners(): void {
+  const { institutionId, membershipId } = useSession();
+  const { store } = useSyncQueue();
+  const [courseIds, setCourseIds] = useState<string[]>([]);
+  useEffect(() => {
+    const addEditedCourses = (): void => {
+      const editedIds = Object.values(store.getState().recordByKey)
+        .filter((record) => record.membershipId === membershipId)
+        .filter(({ editByCellId }) => Object.keys(editByCellId).length > 0)
+        .map(({ courseId }) => courseId);
+      setCourseIds((currentIds) => {
+        const allIds = uniq([...currentIds, ...editedIds]);
+        return shallowEqual(allIds, currentIds) ? currentIds : allIds;
+      });
+    };
+    addEditedCourses();
+    return store.subscribe(addEditedCourses);
+  }, [store, membershipId]);
+  usePrefetch(courseIds.map((courseId) => describeCourseRecords(institutionId, courseId)));
+}
+
+/** Keeps a faculty member's current courses on the phone without their being opened. */
+export function CoursePrefetch(): ReactElement[] {
+  const { terms, currentTerm, today } = useSession();
+  const [hasStarted, setHasStarted] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setHasStarted(true), START_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  useEditedCourseListeners();
+
+  const isCurrent = ({ id, startDate, endDate }: Term): boolean =>
+    id === currentTerm?.id || (startDate <= today && today <= endDate);
+  return (hasStarted ? terms.filter(isCurrent) : []).map(({ id }) => (
+    <TermPrefetch key={id} termId={id} />
+  ));
+}
