@@ -1,3 +1,4 @@
+import type { FirebaseClient } from '@sopan/app/src/services/firebaseClient';
 import { institutionCollection } from '@sopan/domain/institution/types';
 import type { RefusalReason } from '@sopan/domain/records/queueTypes';
 import { getSessionCellId, listSessions } from '@sopan/domain/records/sessions';
@@ -27,18 +28,19 @@ const MINUTE_MS = 60_000;
 
 let college: College;
 let course: CourseFixture;
+let firebase: FirebaseClient;
 let phone: SyncPhone;
 let studentId: string;
 
 beforeAll(async () => {
   college = await createCollege({ studentCount: 2 });
   studentId = college.student.id;
-  phone = new SyncPhone(await createSignedInClient(college.faculty), college.faculty);
+  firebase = await createSignedInClient(college.faculty);
 });
 
 beforeEach(async () => {
   course = await createCourse(college);
-  phone = await new SyncPhone(phone.firebase, college.faculty).start();
+  phone = await new SyncPhone(firebase, college.faculty).start();
 });
 
 const addEdit = (value: CellValue, cellId = 'q1') =>

@@ -1,12 +1,11 @@
 import type { Term } from '@sopan/domain/institution/types';
-import { uniq } from 'es-toolkit';
+import { noop, uniq } from 'es-toolkit';
 import { type ReactElement, useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useFacultyCourses } from '../../hooks/useCourseData';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
-import { usePrefetch } from '../../hooks/useRead';
 import { useReadStore } from '../../hooks/useReadStore';
 import { useSession } from '../../hooks/useSession';
 import { useSyncQueue } from '../../hooks/useSyncQueue';
@@ -45,6 +44,7 @@ function TermPrefetch({ termId }: { termId: string }): null {
 function useEditedCourseListeners(): void {
   const { institutionId, membershipId } = useSession();
   const { store } = useSyncQueue();
+  const readStore = useReadStore();
   const [courseIds, setCourseIds] = useState<string[]>([]);
   useEffect(() => {
     const addEditedCourses = (): void => {
@@ -60,7 +60,12 @@ function useEditedCourseListeners(): void {
     addEditedCourses();
     return store.subscribe(addEditedCourses);
   }, [store, membershipId]);
-  usePrefetch(courseIds.map((courseId) => describeCourseRecords(institutionId, courseId)));
+  useEffect(() => {
+    const subscriptions = courseIds.map((courseId) =>
+      readStore.subscribe(describeCourseRecords(institutionId, courseId), noop),
+    );
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [readStore, institutionId, courseIds]);
 }
 
 /** Keeps a faculty member's current courses on the phone without their being opened. */
