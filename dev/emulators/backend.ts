@@ -8,9 +8,8 @@ import { STATE_DIRECTORY } from '../directories';
 import { createFileServer } from '../functions/directoryFileStore';
 import { isPortInUse, requireFreePorts, requireProgram } from '../processes/prerequisites';
 import { registerCleanup, UsageError } from '../processes/runScript';
-import { waitUntil } from '../processes/waitUntil';
-import { getEmulatorEnvironment, LOOPBACK_HOST, type PortName, PORTS } from './addresses';
-import { areFunctionsReloading, startFirebaseEmulators } from './firebaseEmulators';
+import { LOOPBACK_HOST, type PortName, PORTS } from './addresses';
+import { startFirebaseEmulators, waitForCurrentFunctions } from './firebaseEmulators';
 import { createMailSink, recordMail } from './mailSink';
 import { generateRulesFile } from './rulesFile';
 
@@ -54,7 +53,6 @@ export async function startBackend({
   const emulators = await startFirebaseEmulators({ listenHost, linkHost, watchesFunctions });
   writeFileSync(READY_MARKER_PATH, '');
   registerCleanup(() => rmSync(READY_MARKER_PATH, { force: true }));
-  Object.assign(process.env, getEmulatorEnvironment());
   return emulators;
 }
 
@@ -62,20 +60,16 @@ async function isBackendRunning(): Promise<boolean> {
   return existsSync(READY_MARKER_PATH) && isPortInUse(PORTS.hub);
 }
 
+/** Waits until the running backend serves the current rules and functions. */
 export async function requireRunningBackend(): Promise<void> {
-  if (await isBackendRunning()) return;
-  throw new UsageError('Start the emulators first, with "npm run dev" or "npm run emulators".');
+  if (!(await isBackendRunning())) {
+    throw new UsageError('Start the emulators first, with "npm run dev" or "npm run emulators".');
+  }
+  generateRulesFile();
+  await waitForCurrentFunctions();
 }
 
 /** Uses this checkout's running backend, or else starts one that stops with the script. */
 export async function ensureBackend(): Promise<void> {
-  if (!(await isBackendRunning())) {
-    await startBackend();
-    return;
-  }
-  generateRulesFile();
-  await waitUntil(() => !areFunctionsReloading()).catch(() => {
-    throw new UsageError('The running emulators could not reload the functions; see their output.');
-  });
-  Object.assign(process.env, getEmulatorEnvironment());
+  await ((await isBackendRunning()) ? requireRunningBackend() : startBackend());
 }

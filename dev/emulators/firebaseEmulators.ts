@@ -1,17 +1,18 @@
-import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { stripVTControlCharacters } from 'node:util';
 
-import { context } from 'esbuild';
+import { build, type BuildOptions, context } from 'esbuild';
 
 import devConfig from '../../firebase.dev.json';
 import { getBundleOptions } from '../../functions/scripts/bundle';
 import { ROOT_DIRECTORY, STATE_DIRECTORY } from '../directories';
 import { startProcess, waitForExitCode } from '../processes/childProcesses';
 import { registerCleanup, UsageError } from '../processes/runScript';
+import { waitUntil } from '../processes/waitUntil';
 import { LOOPBACK_HOST, PORT_OFFSET, PORTS, PROJECT_ID } from './addresses';
 
 // The Functions emulator starts a process of about 130 MB for each concurrent invocation.
@@ -26,25 +27,44 @@ export interface FirebaseEmulatorOptions {
   watchesFunctions: boolean;
 }
 
-/** True from a rebuild of the functions until the emulator has loaded it. */
-export function areFunctionsReloading(): boolean {
-  return existsSync(RELOAD_MARKER_PATH);
+function getDevBundleOptions(): BuildOptions {
+  return {
+    ...getBundleOptions(
+      path.join(ROOT_DIRECTORY, 'dev/functions/index.ts'),
+      path.join(ROOT_DIRECTORY, devConfig.functions.source),
+    ),
+    absWorkingDir: ROOT_DIRECTORY,
+  };
+}
+
+function throwBuildError(): never {
+  throw new UsageError('The functions did not build; see the errors above.');
+}
+
+/** The running emulator loads a source change some seconds after it is saved. */
+export async function waitForCurrentFunctions(): Promise<void> {
+  const { outputFiles } = await build({
+    ...getDevBundleOptions(),
+    plugins: [],
+    write: false,
+  }).catch(throwBuildError);
+  const isLoaded = (): boolean =>
+    outputFiles.every((file) => readFileSync(file.path).equals(file.contents)) &&
+    !existsSync(RELOAD_MARKER_PATH);
+  await waitUntil(isLoaded).catch(() => {
+    throw new UsageError(`The running emulators did not reload the functions. See ${LOG_PATH}`);
+  });
 }
 
 async function buildFunctions(watchesFunctions: boolean): Promise<void> {
-  const options = getBundleOptions(
-    path.join(ROOT_DIRECTORY, 'dev/functions/index.ts'),
-    path.join(ROOT_DIRECTORY, devConfig.functions.source),
-  );
+  const options = getDevBundleOptions();
   options.plugins?.push({
     name: 'mark-reload',
-    setup: (build) => build.onStart(() => writeFileSync(RELOAD_MARKER_PATH, '')),
+    setup: ({ onStart }) => onStart(() => writeFileSync(RELOAD_MARKER_PATH, '')),
   });
   const buildContext = await context(options);
   registerCleanup(() => buildContext.dispose());
-  await buildContext.rebuild().catch(() => {
-    throw new UsageError('The functions did not build; see the errors above.');
-  });
+  await buildContext.rebuild().catch(throwBuildError);
   if (watchesFunctions) await buildContext.watch();
 }
 

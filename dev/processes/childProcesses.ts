@@ -6,6 +6,11 @@ import { registerCleanup } from './runScript';
 
 const STOP_TIMEOUT_MS = 15_000;
 
+export interface ProcessOptions extends Omit<SpawnOptions, 'env'> {
+  /** Added to the current environment. */
+  env?: Record<string, string>;
+}
+
 async function stopProcess(child: ChildProcess): Promise<void> {
   if (child.pid === undefined || child.exitCode !== null || child.signalCode !== null) return;
   // The Firebase CLI drains its queue on the first SIGINT and kills its children on the second.
@@ -15,11 +20,11 @@ async function stopProcess(child: ChildProcess): Promise<void> {
   clearInterval(timer);
 }
 
-/** The process stops with the script. `options.env` adds to the current environment. */
+/** The process stops with the script. */
 export function startProcess(
   command: string,
   args: string[],
-  options: SpawnOptions = {},
+  options: ProcessOptions = {},
 ): ChildProcess {
   const child = spawn(command, args, {
     cwd: ROOT_DIRECTORY,

@@ -1,9 +1,9 @@
-import type { ChildProcess, SpawnOptions } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../directories';
 import { PORTS } from '../emulators/addresses';
-import { startProcess } from './childProcesses';
+import { type ProcessOptions, startProcess } from './childProcesses';
 
 // Nothing here needs an Expo account or Expo's servers.
 const OFFLINE_ENVIRONMENT = {
@@ -26,7 +26,7 @@ export function getDevAppEnvironment(emulatorHost: string): Record<string, strin
 export function startExpo(
   workspace: 'app' | 'dev',
   args: string[],
-  options: SpawnOptions = {},
+  options: ProcessOptions = {},
 ): ChildProcess {
   return startProcess(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     ...options,

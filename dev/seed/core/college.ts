@@ -33,7 +33,7 @@ import { buildAssessments, buildOutcomes } from './plans';
 const TERM_LENGTH_DAYS = 120;
 const ELAPSED_TERM_DAYS = 78;
 const STUDENTS_PER_LAB_BATCH = 30;
-const RECOMPUTE_TIMEOUT_MS = 300_000;
+const RECOMPUTE_TIMEOUT_MS = 120_000;
 
 /** An academic year starts in June. */
 function getAcademicYear(date: CalendarDate): number {

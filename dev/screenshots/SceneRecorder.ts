@@ -1,0 +1,161 @@
+import path from 'node:path';
+
+import { activateUser } from '@sopan/functions/signIn/activateUser';
+import { getAuth } from 'firebase-admin/auth';
+import type { Browser, BrowserContext, Page } from 'playwright-core';
+
+import { ROOT_DIRECTORY } from '../directories';
+import { LOOPBACK_HOST, PORTS } from '../emulators/addresses';
+import { waitUntil } from '../processes/waitUntil';
+import { getSeedEmail } from '../seed/ids';
+import type { Scene } from './scene';
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const PHONE_ASPECT_RATIO = 844 / 390;
+const MAX_FULL_HEIGHT = 2600;
+const LARGE_TEXT_SCALE = 1.3;
+const TIMEOUT_MS = 30_000;
+const IDLE_DURATION_MS = 600;
+const DATA_URL_PATTERN = new RegExp(`//${LOOPBACK_HOST}:(${PORTS.firestore}|${PORTS.functions})/`);
+
+export interface RecorderOptions {
+  previewUrl: string;
+  colorSchemes: ('light' | 'dark')[];
+  width: number;
+  hasLargeText: boolean;
+  /** Makes the viewport as tall as the scrolling content. */
+  isFullHeight: boolean;
+  /** Added to each file name. */
+  variantSuffix: string;
+}
+
+/** Resolves once the page's text has stayed the same for `IDLE_DURATION_MS`. */
+async function waitUntilIdle(page: Page, { allowsSkeletons = false } = {}): Promise<void> {
+  let previousText = '';
+  await waitUntil(async () => {
+    const text = await page.locator('body').innerText();
+    const isLoading =
+      !allowsSkeletons &&
+      (await page.getByTestId('skeleton').filter({ visible: true }).count()) > 0;
+    if (text !== '' && text === previousText && !isLoading) return;
+    previousText = isLoading ? '' : text;
+    await page.waitForTimeout(isLoading ? 0 : IDLE_DURATION_MS);
+    throw new Error(`the screen was still loading after timeoutMs=${TIMEOUT_MS}`);
+  }, TIMEOUT_MS);
+}
+
+async function expandViewport(page: Page): Promise<void> {
+  const overflowHeight = await page.evaluate(() =>
+    Math.max(
+      0,
+      ...[...document.querySelectorAll('div')]
+        .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
+        .filter((element) => !element.closest('[aria-hidden="true"]'))
+        .map((element) => element.scrollHeight - element.clientHeight),
+    ),
+  );
+  const { width = 0, height = 0 } = page.viewportSize() ?? {};
+  await page.setViewportSize({ width, height: Math.min(height + overflowHeight, MAX_FULL_HEIGHT) });
+}
+
+/** Keeps one browser context for as long as successive scenes have the same login. */
+export class SceneRecorder {
+  private session: { login: Scene['login']; context: BrowserContext } | undefined;
+
+  constructor(
+    private readonly browser: Browser,
+    private readonly options: RecorderOptions,
+  ) {}
+
+  /** Returns the problems that occurred. A picture is saved even then, to show the failure. */
+  async recordScene(scene: Scene): Promise<string[]> {
+    const problems = new Set<string>();
+    // A cache left by an earlier scene would hide these states.
+    if (this.session?.login !== scene.login || scene.state) await this.closeSession();
+    const isNewSession = this.session === undefined;
+    this.session ??= { login: scene.login, context: await this.createContext() };
+    const page = await this.session.context.newPage();
+    page.on('pageerror', (error) => problems.add(`page error: ${error.message}`));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !scene.state)
+        console.warn(`  ${message.text().slice(0, 300)}`);
+    });
+
+    try {
+      await this.openApp(page, isNewSession ? scene.login : null);
+      await this.arrangeScene(page, scene);
+    } catch (error) {
+      problems.add((error as Error).message);
+    }
+    await this.savePictures(page, scene).catch((error: Error) => problems.add(error.message));
+    await page.close();
+    // Steps can sign out, pick a membership or leave unsynced edits.
+    if (scene.steps || scene.state || problems.size > 0) await this.closeSession();
+    return [...problems];
+  }
+
+  private async closeSession(): Promise<void> {
+    await this.session?.context.close();
+    this.session = undefined;
+  }
+
+  private async createContext(): Promise<BrowserContext> {
+    const { width, colorSchemes } = this.options;
+    const context = await this.browser.newContext({
+      viewport: { width, height: Math.round(width * PHONE_ASPECT_RATIO) },
+      deviceScaleFactor: 2,
+      isMobile: true,
+      colorScheme: colorSchemes[0],
+    });
+    context.setDefaultTimeout(TIMEOUT_MS);
+    return context;
+  }
+
+  private async openApp(page: Page, login: Scene['login']): Promise<void> {
+    await page.goto(this.options.previewUrl, { timeout: 4 * TIMEOUT_MS });
+    await page.waitForFunction(() => window.sopanPreview !== undefined);
+    if (this.options.hasLargeText) {
+      await page.evaluate((scale) => window.sopanPreview.setTextScale(scale), LARGE_TEXT_SCALE);
+    }
+    if (login === null) return;
+    const customToken = await getAuth().createCustomToken(await activateUser(getSeedEmail(login)));
+    await page.evaluate((token) => window.sopanPreview.signIn(token), customToken);
+  }
+
+  private async arrangeScene(page: Page, scene: Scene): Promise<void> {
+    const { tab, state, steps } = scene;
+    const route = tab ? 'Tabs' : scene.route;
+    const params = typeof scene.params === 'function' ? await scene.params() : scene.params;
+    if (route) await page.waitForFunction(() => window.sopanPreview.isReady());
+    if (state === 'loading' || state === 'error') {
+      await waitUntilIdle(page);
+      await page.route(DATA_URL_PATTERN, (request) =>
+        state === 'error' ? request.abort() : undefined,
+      );
+    }
+    if (route) {
+      await page.evaluate((target) => window.sopanPreview.navigate(target.route, target.params), {
+        route,
+        params: tab ? { screen: tab, params } : params,
+      });
+    }
+    const idleOptions = { allowsSkeletons: state === 'loading' };
+    await waitUntilIdle(page, idleOptions);
+    if (state === 'offline') await page.evaluate(() => window.sopanPreview.setOnline(false));
+    await steps?.(page);
+    if (this.options.isFullHeight) await expandViewport(page);
+    if (state || steps || this.options.isFullHeight) await waitUntilIdle(page, idleOptions);
+  }
+
+  private async savePictures(page: Page, { name }: Scene): Promise<void> {
+    const { colorSchemes, variantSuffix } = this.options;
+    for (const [index, colorScheme] of colorSchemes.entries()) {
+      if (index > 0) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(IDLE_DURATION_MS);
+      }
+      const fileName = `${name}${colorScheme === 'dark' ? '-dark' : ''}${variantSuffix}.png`;
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+    }
+  }
+}

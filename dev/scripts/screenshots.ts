@@ -1,0 +1,78 @@
+import { sortBy } from 'es-toolkit';
+import { type Browser, chromium } from 'playwright-core';
+
+import { connectAdminApp } from '../emulators/adminApp';
+import { ensureBackend } from '../emulators/backend';
+import { parseOptions } from '../processes/parseOptions';
+import { requireProgram } from '../processes/prerequisites';
+import { registerCleanup, runScript, UsageError } from '../processes/runScript';
+import { loadScenes } from '../screenshots/loadScenes';
+import { exportPreview, servePreview } from '../screenshots/previewServer';
+import { type RecorderOptions, SceneRecorder } from '../screenshots/SceneRecorder';
+import { isDatabaseSeeded, seedDatabase } from '../seed/seedDatabase';
+
+const DEFAULT_WIDTH = 390;
+
+const COMMAND_LINE = {
+  allowPositionals: true,
+  options: {
+    dark: { type: 'boolean', default: false },
+    both: { type: 'boolean', default: false },
+    width: { type: 'string', default: String(DEFAULT_WIDTH) },
+    'large-text': { type: 'boolean', default: false },
+    full: { type: 'boolean', default: false },
+    reseed: { type: 'boolean', default: false },
+  },
+} as const;
+
+async function launchBrowser(executablePath: string): Promise<Browser> {
+  const browser = await chromium.launch({
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', '--disable-background-networking'],
+    handleSIGINT: false,
+  });
+  registerCleanup(() => browser.close());
+  return browser;
+}
+
+async function prepareBackend(reseeds: boolean): Promise<void> {
+  await ensureBackend();
+  connectAdminApp();
+  if (reseeds || !isDatabaseSeeded()) await seedDatabase();
+}
+
+runScript(async () => {
+  const { values, positionals } = parseOptions(COMMAND_LINE);
+  const width = Number(values.width);
+  if (!Number.isInteger(width) || width <= 0) {
+    throw new UsageError(`--width ${values.width} is not a positive whole number.`);
+  }
+  const scenes = loadScenes(positionals);
+  if (scenes.length === 0)
+    throw new UsageError(`No scene starts with ${positionals.join(' or ')}.`);
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? requireProgram('chromium', 'Install it, or set CHROMIUM_PATH.');
+
+  await Promise.all([prepareBackend(values.reseed), exportPreview()]);
+  const colorSchemes: RecorderOptions['colorSchemes'] = values.both
+    ? ['light', 'dark']
+    : [values.dark ? 'dark' : 'light'];
+  const recorder = new SceneRecorder(await launchBrowser(executablePath), {
+    previewUrl: await servePreview(),
+    colorSchemes,
+    width,
+    hasLargeText: values['large-text'],
+    isFullHeight: values.full,
+    variantSuffix: `${width === DEFAULT_WIDTH ? '' : `-${width}`}${values['large-text'] ? '-large' : ''}`,
+  });
+
+  let failureCount = 0;
+  for (const scene of sortBy(scenes, [({ login }) => login ?? ''])) {
+    const problems = await recorder.recordScene(scene);
+    console.log(`${problems.length > 0 ? 'FAIL' : 'ok  '} ${scene.name}`);
+    problems.forEach((problem) => console.log(`  ${problem}`));
+    if (problems.length > 0) failureCount += 1;
+  }
+  console.log(`${scenes.length} scenes are in screenshots/; ${failureCount} failed.`);
+  return failureCount === 0 ? 0 : 1;
+});
