@@ -1,3 +1,5 @@
+import { difference, union } from 'es-toolkit';
+
 import type { Membership, PersonReference } from '../people/types';
 import { refreshEnrolment } from './enrolments';
 import type { Enrolment } from './types';
@@ -11,17 +13,16 @@ export interface CourseMembers {
 
 function applyFacultyChange(members: CourseMembers, membership: Membership): CourseMembers {
   const { id, name, status } = membership;
-  const otherSuspendedIds = members.suspendedIds.filter((suspendedId) => suspendedId !== id);
   const isTeaching = members.faculty.some((member) => member.id === id);
   if (!isTeaching && !members.suspendedIds.includes(id)) return members;
   if (status === 'removed') {
     const faculty = members.faculty.filter((member) => member.id !== id);
-    return isTeaching ? { ...members, faculty, suspendedIds: [...otherSuspendedIds, id] } : members;
+    return { ...members, faculty, suspendedIds: union(members.suspendedIds, [id]) };
   }
   const faculty = isTeaching
     ? members.faculty.map((member) => (member.id === id ? { id, name } : member))
     : [...members.faculty, { id, name }];
-  return { ...members, faculty, suspendedIds: otherSuspendedIds };
+  return { ...members, faculty, suspendedIds: difference(members.suspendedIds, [id]) };
 }
 
 function applyStudentChange(members: CourseMembers, student: Membership): CourseMembers {
@@ -34,12 +35,11 @@ function applyStudentChange(members: CourseMembers, student: Membership): Course
     ...refreshEnrolment(enrolment, student),
     status: belongsToCourse && !isRemoved ? 'enrolled' : 'withdrawn',
   };
-  const otherSuspendedIds = members.suspendedIds.filter((id) => id !== student.id);
   return {
     ...members,
     enrolments: members.enrolments.map((item) => (item === enrolment ? nextEnrolment : item)),
     suspendedIds:
-      belongsToCourse && isRemoved ? [...otherSuspendedIds, student.id] : otherSuspendedIds,
+      belongsToCourse && isRemoved ? union(members.suspendedIds, [student.id]) : difference(members.suspendedIds, [student.id]),
   };
 }
 
