@@ -13,15 +13,20 @@ import {
 
 type CachedAtByReader = Record<string, number>;
 
-const CachedAtContext = createContext<CachedAtByReader>({});
+const CachedAtContext = createContext<number | null>(null);
 const SetCachedAtContext = createContext<Dispatch<SetStateAction<CachedAtByReader>> | null>(null);
 
-/** Collects the age of the cached reads of one screen, for its offline banner. */
+/**
+ * Collects the age of one screen's cached reads, for its offline banner. A screen without reads of
+ * its own gets the age of the enclosing provider, which is the session's.
+ */
 export function DataAgeProvider({ children }: { children: ReactNode }): ReactElement {
   const [cachedAtByReader, setCachedAtByReader] = useState<CachedAtByReader>({});
+  const inheritedCachedAt = use(CachedAtContext);
+  const cachedAt = getOldestTime(Object.values(cachedAtByReader)) ?? inheritedCachedAt;
   return (
     <SetCachedAtContext value={setCachedAtByReader}>
-      <CachedAtContext value={cachedAtByReader}>{children}</CachedAtContext>
+      <CachedAtContext value={cachedAt}>{children}</CachedAtContext>
     </SetCachedAtContext>
   );
 }
@@ -42,5 +47,5 @@ export function getOldestTime(times: (number | null)[]): number | null {
 }
 
 export function useOldestCachedAt(): number | null {
-  return getOldestTime(Object.values(use(CachedAtContext)));
+  return use(CachedAtContext);
 }

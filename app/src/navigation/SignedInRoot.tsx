@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 
+import { DataAgeProvider } from '../hooks/useDataAge';
 import { useQuery } from '../hooks/useRead';
 import { ReadStoreProvider } from '../hooks/useReadStore';
 import { MembershipScreen } from '../screens/signIn/MembershipScreen';
@@ -45,9 +46,11 @@ function MembershipGate({ user, navigationRef }: SignedInRootProps): ReactElemen
   const scope = `${user.id}.${activeMembership.institutionId}.${activeMembership.id}`;
   return (
     <ReadStoreProvider key={scope} scope={scope}>
-      <SessionProvider user={user} memberships={memberships} activeMembership={activeMembership}>
-        <AppNavigator navigationRef={navigationRef} />
-      </SessionProvider>
+      <DataAgeProvider>
+        <SessionProvider user={user} memberships={memberships} activeMembership={activeMembership}>
+          <AppNavigator navigationRef={navigationRef} />
+        </SessionProvider>
+      </DataAgeProvider>
     </ReadStoreProvider>
   );
 }
