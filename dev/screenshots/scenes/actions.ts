@@ -1,3 +1,27 @@
+import type { Page } from 'playwright-core';
+
 import type { Scene } from '../scene';
 
-export const scenes: Scene[] = [];
+const openPracticeAction = (page: Page): Promise<void> =>
+  page.getByText('Weekly practice on past papers').click();
+
+export const scenes: Scene[] = [
+  { name: 'list', login: 'admin', tab: 'Actions' },
+  { name: 'list-offline', login: 'faculty', tab: 'Actions', state: 'offline' },
+  { name: 'list-empty', login: 'newadmin', tab: 'Actions' },
+  { name: 'detail', login: 'faculty', tab: 'Actions', steps: openPracticeAction },
+  { name: 'detail-parent', login: 'parent', tab: 'Actions', steps: openPracticeAction },
+  { name: 'form', login: 'admin', route: 'ActionForm' },
+  {
+    name: 'form-from-finding',
+    login: 'faculty',
+    route: 'Recommendations',
+    steps: (page) =>
+      page
+        .getByRole('button', { name: /^Create action/ })
+        .first()
+        .click(),
+  },
+  { name: 'recommendations-faculty', login: 'faculty', route: 'Recommendations' },
+  { name: 'recommendations-student', login: 'struggling', route: 'Recommendations' },
+];

@@ -16,7 +16,7 @@ export const MAX_COMMENT_LENGTH = 2000;
 const MAX_DISMISSED_FINDING_COUNT = 2000;
 
 /** Parents read and comment, but do not run actions. */
-const MANAGING_ROLES = ['admin', 'faculty', 'student'] as const;
+export const MANAGING_ROLES = ['admin', 'faculty', 'student'] as const;
 
 /** A finding id joins up to three document ids. */
 const findingIdSchema = yup

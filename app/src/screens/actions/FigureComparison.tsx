@@ -1,0 +1,64 @@
+import { formatFigure, getFigureChange } from '@sopan/domain/actions/figures';
+import type { ActionFigure } from '@sopan/domain/actions/types';
+import type { ReactElement } from 'react';
+
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Spinner } from '../../components/Spinner';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useCommandQuery } from '../../hooks/useCommandQuery';
+import { spacing } from '../../theme/tokens';
+
+function Figure({ caption, figure }: { caption: string; figure: ActionFigure }): ReactElement {
+  return (
+    <Stack accessible gap={2}>
+      <Text variant="caption">{caption}</Text>
+      {figure.value === null ? (
+        <Text tone="neutral">Not enough data</Text>
+      ) : (
+        <Text variant="figure">{formatFigure(figure)}</Text>
+      )}
+    </Stack>
+  );
+}
+
+function ChangeBadge({ change }: { change: number | null }): ReactElement | null {
+  if (change === null) return null;
+  if (change === 0) return <Badge label="No change" tone="neutral" />;
+  return change > 0 ? (
+    <Badge icon="trending-up" label={`+${change}`} tone="success" />
+  ) : (
+    <Badge icon="trending-down" label={`−${-change}`} tone="danger" />
+  );
+}
+
+interface FigureComparisonProps {
+  actionId: string;
+  openingFigure: ActionFigure;
+}
+
+export function FigureComparison({ actionId, openingFigure }: FigureComparisonProps): ReactElement {
+  const { outcome, retry } = useCommandQuery('getActionFigure', { actionId });
+  const currentFigure = outcome?.isOk ? outcome.result : null;
+  return (
+    <Card>
+      <Row wraps gap={spacing.md} justify="space-between">
+        <Figure caption={`${openingFigure.label} when opened`} figure={openingFigure} />
+        <Icon name="arrow-forward" size={18} tone="neutral" />
+        {outcome === null && <Spinner />}
+        {outcome?.isOk === false && (
+          <Button variant="link" icon="refresh" label="Load today’s" onPress={retry} />
+        )}
+        {currentFigure && (
+          <Row gap={spacing.md}>
+            <Figure caption="Now" figure={currentFigure} />
+            <ChangeBadge change={getFigureChange(openingFigure, currentFigure)} />
+          </Row>
+        )}
+      </Row>
+    </Card>
+  );
+}
