@@ -1,3 +1,60 @@
+import type { CommandInput } from '@sopan/domain/commands/commandTable';
+import { noticeCollection } from '@sopan/domain/notices/types';
+import { requireDocument } from '@sopan/functions/database';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { waitForJob } from '../fixtures/jobs';
+import type { Member } from '../fixtures/members';
+import { SEED_IDS } from './ids';
 import type { SeedStep } from './types';
 
-export const seedNotices: SeedStep = async () => {};
+const ACKNOWLEDGING_STUDENT_COUNT = 45;
+
+export const seedNotices: SeedStep = async ({ college, runCommand }) => {
+  const institutionId = college.institution.id;
+
+  async function postNotice(
+    author: Member,
+    daysAgo: number,
+    input: CommandInput<'postNotice'>,
+  ): Promise<string> {
+    const { noticeId } = await runCommand(author, 'postNotice', input, { daysAgo });
+    const path = noticeCollection.getDocumentPath(institutionId, noticeId);
+    const { deliveryJobId } = await requireDocument(getFirestore(), path, 'notice');
+    await waitForJob(institutionId, deliveryJobId);
+    return noticeId;
+  }
+
+  const [visitNoticeId] = await Promise.all([
+    postNotice(college.faculty, 3, {
+      audienceKind: 'course',
+      audienceId: SEED_IDS.course,
+      title: 'Industry visit next Friday',
+      body: 'We visit the state data centre next Friday. The bus leaves the main gate at 7:30 am and returns by 5 pm.\n\nCarry your college identity card and wear closed shoes. Lunch is provided.',
+      requiresAcknowledgement: true,
+    }),
+    postNotice(college.admin, 9, {
+      audienceKind: 'institution',
+      audienceId: null,
+      title: 'Library open until 10 pm',
+      body: 'The central library stays open until 10 pm on weekdays until the end-term examinations are over. The late bus leaves at 10:15 pm.',
+      requiresAcknowledgement: false,
+    }),
+    postNotice(college.admin, 0, {
+      audienceKind: 'role',
+      audienceId: 'parent',
+      title: 'Parents meet mentors on Saturday',
+      body: "Mentors will meet parents on Saturday from 10 am to 1 pm in the seminar hall, to go over each student's marks and attendance.",
+      requiresAcknowledgement: true,
+    }),
+  ]);
+
+  await Promise.all(
+    college.students
+      .slice(0, ACKNOWLEDGING_STUDENT_COUNT)
+      .filter(({ id }) => id !== college.strugglingStudent.id)
+      .map((student) =>
+        runCommand(student, 'acknowledgeNotice', { noticeId: visitNoticeId }, { daysAgo: 2 }),
+      ),
+  );
+};

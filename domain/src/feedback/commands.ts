@@ -12,7 +12,7 @@ export const MAX_FORM_ITEM_COUNT = 12;
 /** The comments of the largest course must fit one 1 MiB document. */
 export const MAX_COMMENT_LENGTH = 500;
 
-const RATING_MESSAGE = 'Choose a rating from 1 to 5.';
+export const RATING_MESSAGE = 'Choose a rating from 1 to 5.';
 
 const answerSchema = yup.object({
   id: idSchema,
@@ -22,7 +22,7 @@ const answerSchema = yup.object({
 /** The rating of one form item or CO. */
 export type Answer = yup.InferType<typeof answerSchema>;
 
-const answerListSchema = yup
+export const answerListSchema = yup
   .array(answerSchema)
   .required()
   .test(
@@ -31,7 +31,7 @@ const answerListSchema = yup
     (answers) => uniqBy(answers ?? [], (answer) => answer?.id).length === answers?.length,
   );
 
-export const feedbackItemSchema = yup.object({
+const feedbackItemSchema = yup.object({
   label: createTextSchema('Enter a short name.', 24),
   statement: createTextSchema('Enter the statement to rate.', 120),
 });

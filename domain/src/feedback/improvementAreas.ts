@@ -1,14 +1,11 @@
-import { isAtLeast } from '../numbers';
 import type { TargetedFinding } from '../recommendations/types';
-import { formatRating, MIN_SATISFACTORY_RATING } from './summaries';
+import { formatRating, isSatisfactory, MIN_SATISFACTORY_RATING } from './summaries';
 import { type FeedbackReport, MAX_RATING } from './types';
 
 /** The expert system's improvement-area rule: one finding per low item and faculty member. */
 export function findImprovementAreas(report: FeedbackReport): TargetedFinding[] {
   const { courseId, programmeId, termId, title } = report;
-  const lowItems = report.items.filter(
-    ({ average }) => !isAtLeast(average, MIN_SATISFACTORY_RATING),
-  );
+  const lowItems = report.items.filter(({ average }) => !isSatisfactory(average));
   return report.facultyIds.flatMap((facultyId) =>
     lowItems.map(({ id, label, statement, average, ratingCount }) => ({
       ruleCode: 'improvementArea',

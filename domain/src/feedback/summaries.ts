@@ -23,6 +23,10 @@ export interface FeedbackSummary extends RatingSummary {
   responseCount: number;
 }
 
+export function isSatisfactory(average: number): boolean {
+  return isAtLeast(average, MIN_SATISFACTORY_RATING);
+}
+
 function poolItemAverages(items: ItemAverage[]): ItemAverage[] {
   // A Map keeps the form's order, which an object would not for an id that looks like an integer.
   const itemById = new Map(items.map((item) => [item.id, item]));
@@ -63,8 +67,7 @@ export function summarizeSkills(ratings: SkillRating[]): RatingSummary | null {
 /** One decimal, or two where rounding would show an unsatisfactory average as "3.0". */
 export function formatRating(average: number): string {
   const roundedAverage = roundTo(average, 1);
-  const contradictsDecision =
-    roundedAverage >= MIN_SATISFACTORY_RATING && !isAtLeast(average, MIN_SATISFACTORY_RATING);
+  const contradictsDecision = isSatisfactory(roundedAverage) && !isSatisfactory(average);
   return contradictsDecision
     ? (Math.floor(roundTo(average * 100, 6)) / 100).toFixed(2)
     : roundedAverage.toFixed(1);

@@ -17,11 +17,6 @@ export interface UserNotification {
   createdAt: number;
 }
 
-/** The data of a push message: enough to open its subject and mark it read. */
-export type PushPayload = Pick<UserNotification, 'membershipId' | 'linkPath'> & {
-  notificationId: string;
-};
-
 /** A phone that a user is signed in on, keyed by its token. */
 export interface Device {
   userId: string;

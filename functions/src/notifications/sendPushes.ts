@@ -1,7 +1,7 @@
+import type { PushPayload } from '@sopan/domain/notifications/pushPayload';
 import {
   type Device,
   deviceCollection,
-  type PushPayload,
   type UserNotification,
 } from '@sopan/domain/notifications/types';
 import { chunk, groupBy } from 'es-toolkit';
@@ -22,9 +22,9 @@ export interface Delivery {
 async function sendPush(
   pushSender: PushSender,
   { userId, platform, token }: Device,
-  { id, title, membershipId, linkPath }: UserNotification,
+  { id, title, institutionId, membershipId, linkPath }: UserNotification,
 ): Promise<void> {
-  const data: PushPayload = { notificationId: id, membershipId, linkPath };
+  const data: PushPayload = { notificationId: id, institutionId, membershipId, linkPath };
   try {
     const outcome = await pushSender.sendPush({ platform, token, title, data });
     if (outcome === 'invalidToken') {

@@ -115,6 +115,7 @@ describe('push', () => {
     const [notification] = await readNotifications(student);
     const data = {
       notificationId: notification?.id,
+      institutionId: college.institutionId,
       membershipId: student.id,
       linkPath: 'notices/n1',
     };

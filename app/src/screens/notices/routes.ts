@@ -1,4 +1,6 @@
 export type NoticesRoutes = {
+  Notices: undefined;
   NoticeDetail: { noticeId: string };
   NoticeForm: { courseId?: string } | undefined;
+  NoticeAcknowledgements: { noticeId: string };
 };
