@@ -11,6 +11,7 @@ export interface Cohort extends CohortKey {
   id: string;
   /** Without removed students. A cohort stays stored at 0. */
   studentCount: number;
+  mentoredCount: number;
 }
 
 export const cohortCollection = defineInstitutionCollection<Cohort>('cohorts');

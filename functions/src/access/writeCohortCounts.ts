@@ -12,22 +12,33 @@ export function writeCohortCounts(
   previousVersions: Membership[],
   nextVersions: Membership[],
 ): void {
-  const changeById = new Map<string, { key: CohortKey; delta: number }>();
+  const changeById = new Map<
+    string,
+    { key: CohortKey; studentDelta: number; mentoredDelta: number }
+  >();
   const addChange = (membership: Membership, delta: number): void => {
-    const { role, status, programmeId, batch, section } = membership;
+    const { role, status, programmeId, batch, section, mentor } = membership;
     if (role !== 'student' || status === 'removed') return;
     const key = { programmeId, batch, section };
     const id = getDigest(key);
-    changeById.set(id, { key, delta: delta + (changeById.get(id)?.delta ?? 0) });
+    const change = changeById.get(id) ?? { key, studentDelta: 0, mentoredDelta: 0 };
+    change.studentDelta += delta;
+    if (mentor) change.mentoredDelta += delta;
+    changeById.set(id, change);
   };
   previousVersions.forEach((membership) => addChange(membership, -1));
   nextVersions.forEach((membership) => addChange(membership, 1));
 
-  for (const [id, { key, delta }] of changeById) {
-    if (delta === 0) continue;
+  for (const [id, { key, studentDelta, mentoredDelta }] of changeById) {
+    if (studentDelta === 0 && mentoredDelta === 0) continue;
     writer.set(
       getReference(cohortCollection.getDocumentPath(institutionId, id)),
-      { id, ...key, studentCount: FieldValue.increment(delta) },
+      {
+        id,
+        ...key,
+        studentCount: FieldValue.increment(studentDelta),
+        mentoredCount: FieldValue.increment(mentoredDelta),
+      },
       { merge: true },
     );
   }

@@ -113,8 +113,8 @@ describe('editing', () => {
 
     const cohorts = await readStoredDocuments(cohortCollection.getPath(college.institutionId));
     expect(listPopulatedCohorts(cohorts)).toMatchObject([
-      { section: 'A', studentCount: 1 },
-      { section: 'B', studentCount: 1 },
+      { section: 'A', studentCount: 1, mentoredCount: 1 },
+      { section: 'B', studentCount: 1, mentoredCount: 1 },
     ]);
   });
 
