@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { KeyValueStorage } from '@sopan/app/src/services/deviceServices';
 import type { FirebaseClient } from '@sopan/app/src/services/firebaseClient';
-import { type RecordIssue, SyncQueue } from '@sopan/app/src/services/sync/SyncQueue';
+import { SyncQueue } from '@sopan/app/src/services/sync/SyncQueue';
 import { createSyncServer, type SyncServer } from '@sopan/app/src/services/sync/syncServer';
-import { countPendingEdits } from '@sopan/app/src/store/syncQueueSelectors';
+import { countPendingEdits, listRecordIssues } from '@sopan/app/src/store/syncQueueSelectors';
+import type { RecordIssue } from '@sopan/domain/records/queueTypes';
 import { type Cell, type CellValue, studentRecordCollection } from '@sopan/domain/records/types';
 import { getAuth } from 'firebase-admin/auth';
 import { deleteApp } from 'firebase/app';
@@ -116,9 +117,8 @@ export class SyncPhone {
   }
 
   listIssues(): RecordIssue[] {
-    return Object.values(this.queue.store.getState().recordByKey).flatMap((record) =>
-      Object.values(record.issueById).map((issue) => ({ record, issue })),
-    );
+    const state = this.queue.store.getState();
+    return [...listRecordIssues(state, 'refusal'), ...listRecordIssues(state, 'conflict')];
   }
 
   private createStorage(items: Map<string, string>): KeyValueStorage {

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getEnrolledStudents } from '@sopan/domain/courses/roster';
 import type { Course, CoursePlan, CourseRoster, Enrolment } from '@sopan/domain/courses/types';
-import { isCourseOpen } from '@sopan/domain/institution/terms';
+import { getTermSettings, isCourseOpen } from '@sopan/domain/institution/terms';
 import { buildLocalRecord, type LocalRecord } from '@sopan/domain/records/cells';
 import { getRecordKey } from '@sopan/domain/records/queueTypes';
 import { compareNaturally } from '@sopan/domain/text';
@@ -34,8 +34,9 @@ export function useCoursePlan(courseId: string): ReadResult<CoursePlan> {
 }
 
 /** For the course's faculty and the admins. */
-export function useCourseRoster(courseId: string): ReadResult<CourseRoster> {
-  return useDocument(describeCourseRoster(useSession().institutionId, courseId));
+export function useCourseRoster(courseId: string | null): ReadResult<CourseRoster> {
+  const { institutionId } = useSession();
+  return useDocument(courseId ? describeCourseRoster(institutionId, courseId) : null);
 }
 
 /** The active faculty member's courses of one term, in code order. Skipped for other roles. */
@@ -63,6 +64,12 @@ export function useReadOnlyReason(course: Course): 'notFaculty' | 'termClosed' |
   return term && isCourseOpen(term, course.id) ? null : 'termClosed';
 }
 
+export function useMinAttendancePct(termId: string | undefined): number {
+  const { institution, terms } = useSession();
+  const term = terms.find(({ id }) => id === termId);
+  return (term ? getTermSettings(institution, term) : institution.settings).minAttendancePct;
+}
+
 // Memoized by argument identity, so that an edit changes the object of one student only.
 const getSortedEnrolments = weakMapMemoize(getEnrolledStudents);
 const buildCourseStudent = weakMapMemoize(
@@ -73,15 +80,16 @@ const buildCourseStudent = weakMapMemoize(
 );
 
 /** In roll-number order. For the course's faculty and the admins. */
-export function useCourseStudents(courseId: string): ReadResult<CourseStudent[]> {
+export function useCourseStudents(courseId: string | null): ReadResult<CourseStudent[]> {
   const { institutionId, membershipId } = useSession();
   const roster = useCourseRoster(courseId);
-  const records = useQuery(describeCourseRecords(institutionId, courseId));
+  const records = useQuery(courseId ? describeCourseRecords(institutionId, courseId) : null);
   const isQueueLoaded = useSyncState((state) => state.isLoaded);
   const queuedRecordByKey = useSyncState((state) => state.recordByKey);
   const syncedCellsByKey = useSyncState((state) => state.syncedCellsByKey);
 
   return useMemo(() => {
+    if (!courseId) return { status: 'skipped' };
     if (!isQueueLoaded) return { status: 'loading' };
     return mapResult(combineResults({ roster, records }), (data) => {
       const recordByStudentId = keyBy(data.records, ({ studentId }) => studentId);

@@ -67,6 +67,11 @@ export interface QueuedRecord extends RecordAddress {
   issueById: Record<string, SyncIssue>;
 }
 
+export interface RecordIssue {
+  record: QueuedRecord;
+  issue: SyncIssue;
+}
+
 export function getCourseKey({ institutionId, membershipId, courseId }: CourseAddress): string {
   return `${institutionId}/${membershipId}/${courseId}`;
 }

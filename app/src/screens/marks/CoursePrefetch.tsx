@@ -11,6 +11,7 @@ import { useSession } from '../../hooks/useSession';
 import { useSyncQueue } from '../../hooks/useSyncQueue';
 import { describeCourse, describeCoursePlan, describeCourseRoster } from '../../services/courses';
 import { describeCourseRecords } from '../../services/studentRecords';
+import { listPendingRecords } from '../../store/syncQueueSelectors';
 
 /** Lets Home load first. */
 const START_DELAY_MS = 3_000;
@@ -48,9 +49,8 @@ function useEditedCourseListeners(): void {
   const [courseIds, setCourseIds] = useState<string[]>([]);
   useEffect(() => {
     const addEditedCourses = (): void => {
-      const editedIds = Object.values(store.getState().recordByKey)
+      const editedIds = listPendingRecords(store.getState())
         .filter((record) => record.membershipId === membershipId)
-        .filter(({ editByCellId }) => Object.keys(editByCellId).length > 0)
         .map(({ courseId }) => courseId);
       setCourseIds((currentIds) => {
         const allIds = uniq([...currentIds, ...editedIds]);

@@ -2,11 +2,12 @@ import {
   getCourseKey,
   getRecordKey,
   type QueuedRecord,
-  type SyncIssue,
+  type RecordIssue,
 } from '@sopan/domain/records/queueTypes';
 import type { Cell, CellValue } from '@sopan/domain/records/types';
 import { groupBy, maxBy, omit, pick, uniqBy } from 'es-toolkit';
 
+import { listPendingRecords } from '../../store/syncQueueSelectors';
 import {
   createSyncQueueStore,
   type QueuedRecordFields,
@@ -34,11 +35,6 @@ export interface CellEdit {
   value: CellValue;
   /** The stored cell that was on the screen. */
   seenCell: Cell | undefined;
-}
-
-export interface RecordIssue {
-  record: QueuedRecord;
-  issue: SyncIssue;
 }
 
 /** The edit that brings back the value that a conflict or a refusal dropped. */
@@ -140,9 +136,7 @@ export class SyncQueue {
   }
 
   private async syncCourses(): Promise<boolean> {
-    const pendingRecords = Object.values(this.store.getState().recordByKey).filter(
-      ({ editByCellId }) => Object.keys(editByCellId).length > 0,
-    );
+    const pendingRecords = listPendingRecords(this.store.getState());
     const recordsByCourseKey = groupBy(pendingRecords, getCourseKey);
     const courses = uniqBy(pendingRecords, getCourseKey);
     if (courses.length > 0) this.store.dispatch(syncQueueActions.setSyncStatus('syncing'));
