@@ -61,10 +61,15 @@ function defineNativeProject(displayName, preset, testMatch) {
     ...sharedOptions,
     displayName,
     testMatch,
+    // Names the cache directory, which would otherwise depend on the checkout's path.
+    id: `sopan-${displayName}`,
     resolver: '<rootDir>/tests/support/jest/resolveNativeModule.js',
     transform: {
       ...assetTransforms,
-      '\\.m?[jt]sx?$': ['babel-jest', { ...babelTransform[1], presets: ['babel-preset-expo'] }],
+      '\\.m?[jt]sx?$': [
+        '<rootDir>/tests/support/jest/babelTransformer.js',
+        { ...babelTransform[1], presets: ['babel-preset-expo'] },
+      ],
     },
     transformIgnorePatterns: [
       getIgnorePattern(UNTRANSPILED_PACKAGES),

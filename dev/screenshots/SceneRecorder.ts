@@ -16,6 +16,9 @@ const MAX_FULL_HEIGHT = 2600;
 const LARGE_TEXT_SCALE = 1.3;
 const TIMEOUT_MS = 30_000;
 const IDLE_DURATION_MS = 600;
+const MAX_MESSAGE_LENGTH = 300;
+// A development bundle looks for Metro's sockets, which the exported preview lacks.
+const DEV_SERVER_PATTERN = /^WebSocket connection to '.*\/(hot|message)'/;
 const DATA_URL_PATTERN = new RegExp(`//${LOOPBACK_HOST}:(${PORTS.firestore}|${PORTS.functions})/`);
 
 export interface RecorderOptions {
@@ -77,8 +80,9 @@ export class SceneRecorder {
     const page = await this.session.context.newPage();
     page.on('pageerror', (error) => problems.add(`page error: ${error.message}`));
     page.on('console', (message) => {
-      if (message.type() === 'error' && !scene.state)
-        console.warn(`  ${message.text().slice(0, 300)}`);
+      const text = message.text();
+      if (message.type() !== 'error' || scene.state || DEV_SERVER_PATTERN.test(text)) return;
+      console.warn(`  console.error in ${scene.name}: ${text.slice(0, MAX_MESSAGE_LENGTH)}`);
     });
 
     try {

@@ -21,7 +21,7 @@ export class FakeDevice {
   readonly sharedFiles: FileLink[] = [];
   /** The pickers take from this queue, and are cancelled when it is empty. */
   readonly filePickResults: FilePickResult[] = [];
-  readonly events = new EventEmitter();
+  readonly events = new EventEmitter().setMaxListeners(0);
   isOnline = true;
   initialUrl: string | null = null;
   initialPushTap: PushData | null = null;
