@@ -65,6 +65,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // These run in Node, where Expo's inlining of variables does not apply.
+    files: ['functions/**', 'dev/functions/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: TEST_FILES,
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },

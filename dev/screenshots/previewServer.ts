@@ -17,7 +17,14 @@ export async function exportPreview(): Promise<void> {
   console.log('Bundling the browser preview…');
   const exporter = startExpo(
     'dev',
-    ['export', '--platform=web', '--dev', '--max-workers=2', `--output-dir=${OUTPUT_DIRECTORY}`],
+    [
+      'export',
+      '--platform=web',
+      '--dev',
+      '--no-minify',
+      '--max-workers=2',
+      `--output-dir=${OUTPUT_DIRECTORY}`,
+    ],
     { env: getDevAppEnvironment(LOOPBACK_HOST), stdio: ['ignore', 'ignore', 'inherit'] },
   );
   if ((await waitForExitCode(exporter)) !== 0) {

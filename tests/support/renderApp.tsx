@@ -48,7 +48,7 @@ export class RenderedApp {
   ): Promise<void> {
     const { navigationRef } = this;
     await waitFor(() =>
-      expect(navigationRef.isReady() && navigationRef.getRootState().routeNames).toContain(
+      expect(navigationRef.isReady() && navigationRef.getRootState()?.routeNames).toContain(
         routeName,
       ),
     );

@@ -21,7 +21,7 @@ export interface StudentProfile {
 }
 
 const STRONG = { startShare: 0.87, trend: 0.03, attendanceShare: 0.96 };
-const STEADY = { startShare: 0.68, trend: 0.02, attendanceShare: 0.9 };
+const STEADY = { startShare: 0.63, trend: 0.02, attendanceShare: 0.9 };
 const IMPROVING = { startShare: 0.55, trend: 0.42, attendanceShare: 0.92 };
 const FALLING = { startShare: 0.84, trend: -0.62, attendanceShare: 0.8 };
 const STRUGGLING = { startShare: 0.36, trend: -0.04, attendanceShare: 0.64 };
@@ -42,14 +42,14 @@ const PROFILE_BY_STUDENT_ID: Record<string, StudentProfile> = {
   [SEED_IDS.sibling]: STEADY,
 };
 
-const EASE_BY_CO_ID: Record<string, number> = { co1: 0.02, co3: -0.04, co5: 0.02 };
+const EASE_BY_CO_ID: Record<string, number> = { co1: 0.03, co3: -0.03, co5: 0.01 };
 const DIFFICULTY_PER_BLOOM_LEVEL = 0.015;
 const MISSED_ASSESSMENT_SHARE = 0.008;
 const HALF_ENTERED_STUDENT_COUNT = 68;
 
 export function pickProfile(studentId: string, random: Random): StudentProfile {
   const profile = random.pickItem(PROFILE_MIX);
-  const startShare = profile.startShare + random.getNoise(0.14);
+  const startShare = profile.startShare + random.getNoise(0.17);
   return PROFILE_BY_STUDENT_ID[studentId] ?? { ...profile, startShare };
 }
 
