@@ -1,3 +1,15 @@
 import type { Scene } from '../scene';
 
-export const scenes: Scene[] = [];
+export const scenes: Scene[] = [
+  { name: 'privacy', login: 'student', route: 'PrivacyNotice' },
+  { name: 'delete', login: 'student', route: 'DeleteAccount' },
+  {
+    name: 'export',
+    login: 'admin',
+    route: 'DataExport',
+    steps: async (page) => {
+      await page.getByRole('button', { name: 'Start a new export' }).click();
+      await page.getByText('Ready to save').waitFor();
+    },
+  },
+];

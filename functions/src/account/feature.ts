@@ -1,7 +1,10 @@
 import type { accountCommands } from '@sopan/domain/account/commands';
 
 import type { ServerFeature } from '../serverFeature';
+import { getDataExportLink, startDataExport } from './dataExport';
+import { dataExportJob } from './dataExportJob';
 
 export const accountFeature: ServerFeature<typeof accountCommands> = {
-  handlers: {},
+  handlers: { getDataExportLink, startDataExport },
+  jobs: [dataExportJob],
 };

@@ -1,4 +1,5 @@
 export type AccountRoutes = {
   PrivacyNotice: undefined;
   DeleteAccount: undefined;
+  DataExport: undefined;
 };
