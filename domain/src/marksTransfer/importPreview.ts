@@ -62,15 +62,17 @@ export function listDraftGaps(draft: ItemDraft, drafts: ItemDraft[]): string[] {
   ];
 }
 
-/** Everything that the user sees before confirming. Null without a roll number column. */
+/** Everything that the user sees before confirming. */
 export function buildImportPreview(
   worksheet: Worksheet,
   { assessment: { items }, outcomes, roster, records }: ImportCourse,
   { rollNumberColumnIndex, corrections, erasesBlanks }: ImportOptions,
-): ImportPreview | null {
+): ImportPreview {
   const hints = { ...buildLayoutHints(roster, items), rollNumberColumnIndex };
-  const detectedLayout = detectLayout(worksheet.rows, hints);
-  if (!detectedLayout) return null;
+  const detectedLayout = detectLayout(worksheet.rows, hints) ?? {
+    firstStudentRowIndex: worksheet.rows.length,
+    columns: [],
+  };
   const columns = resolveColumns(detectedLayout, { items, outcomes }, corrections);
   const layout = applyColumns(detectedLayout, columns);
   const sheet = readMarkRows(worksheet.rows, layout, hints.rollNumbers);

@@ -32,6 +32,8 @@ export interface InternalMarks {
   includedAssessments: Assessment[];
   /** Those that have no marks yet. */
   pendingAssessments: Assessment[];
+  /** The share of the final result that `includedAssessments` carry. */
+  weightPct: number;
   students: {
     enrolment: Enrolment;
     /** Follows `includedAssessments`. */
@@ -72,6 +74,7 @@ export function computeInternalMarks(sources: InternalMarksSources): InternalMar
 
   return {
     includedAssessments,
+    weightPct: fullWeightPct,
     pendingAssessments: assessments.filter(({ id }) => !startedIds.has(id)),
     students: scoredStudents.map(({ enrolment, result }) => {
       const results = result.assessments.filter(({ assessmentId }) =>

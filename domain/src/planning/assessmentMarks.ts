@@ -11,6 +11,7 @@ export interface PartialRow {
 }
 
 export interface EntryProgress {
+  studentCount: number;
   /** Students whose row is complete or absent. */
   enteredCount: number;
   partialRows: PartialRow[];
@@ -34,6 +35,7 @@ export function getEntryProgress(
     score: scoreAssessment(assessment, cellsByStudentId.get(student.studentId) ?? {}),
   }));
   return {
+    studentCount: rows.length,
     enteredCount: rows.filter(({ score }) => score.scorePct !== null).length,
     partialRows: rows
       .filter(({ score }) => score.status === 'partial')

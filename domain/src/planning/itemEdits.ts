@@ -19,7 +19,7 @@ import {
 } from './planEditing';
 import { type ChoiceGroupFields, type ItemFields, TOO_MANY_ITEMS_MESSAGE } from './schemas';
 
-export function getChoiceItemIds({ questions }: ChoiceGroupFields): string[] {
+export function getChoiceItemIds({ questions }: Pick<ChoiceGroup, 'questions'>): string[] {
   return questions.flatMap(({ itemIds }) => itemIds);
 }
 
