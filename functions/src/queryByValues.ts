@@ -1,7 +1,7 @@
 import { chunk, uniq } from 'es-toolkit';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 
-const MAX_IN_FILTER_SIZE = 30;
+import { MAX_IN_FILTER_SIZE } from './firestoreLimits';
 
 /** Runs `query` for any number of values of `fieldName`. A null `transaction` takes no lock. */
 export async function queryByValues<Data>(

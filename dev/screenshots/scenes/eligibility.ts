@@ -1,3 +1,31 @@
+import { SEED_IDS } from '../../seed/ids';
 import type { Scene } from '../scene';
 
-export const scenes: Scene[] = [];
+const lateStudent = {
+  route: 'StudentEligibility',
+  params: { studentId: SEED_IDS.strugglingStudent },
+};
+
+export const scenes: Scene[] = [
+  { name: 'list', login: 'admin', route: 'EligibilityList' },
+  {
+    name: 'rules',
+    login: 'admin',
+    route: 'EligibilityRules',
+    steps: (page) => page.getByRole('button', { name: 'Add a rule' }).click(),
+  },
+  {
+    name: 'eligible',
+    login: 'student',
+    route: 'StudentEligibility',
+    params: { studentId: SEED_IDS.student },
+  },
+  { name: 'not-eligible', login: 'struggling', ...lateStudent },
+  {
+    name: 'override',
+    login: 'admin',
+    ...lateStudent,
+    steps: (page) => page.getByRole('button', { name: 'Override the rules' }).click(),
+  },
+  { name: 'home', login: 'struggling', tab: 'Home' },
+];

@@ -7,7 +7,6 @@ import { formatCount, formatList } from '../text';
 import { getShortFigures } from './evaluateRules';
 import {
   CUSTOM_METRIC_LABELS,
-  type EligibilityDecision,
   type EligibilityRules,
   type Figure,
   type MinimumCheck,
@@ -18,10 +17,8 @@ export function describeDecision({ isEligible }: { isEligible: boolean }): strin
   return isEligible ? 'Eligible' : 'Not eligible';
 }
 
-export function hasAttendanceShortfall({ checks }: EligibilityDecision): boolean {
-  return checks.some(
-    (check) => check.kind !== 'dues' && check.metric === 'courseAttendance' && !check.isMet,
-  );
+export function isAttendanceShortfall(check: RuleCheck): boolean {
+  return check.kind !== 'dues' && check.metric === 'courseAttendance' && !check.isMet;
 }
 
 /** "70%", or "70% in CS301". */

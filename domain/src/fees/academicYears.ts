@@ -22,13 +22,3 @@ export function parseAcademicYear(text: string): AcademicYear | null {
   const [, startYear, endYear] = /^(20\d\d)\s*[-–—/]\s*(?:20)?(\d\d)$/.exec(text) ?? [];
   return Number(endYear) === (Number(startYear) + 1) % 100 ? Number(startYear) : null;
 }
-
-/** The latest of `years` that has started, else the earliest. */
-export function findDefaultYear(
-  years: AcademicYear[],
-  today: CalendarDate,
-): AcademicYear | undefined {
-  const startedYears = years.filter((year) => year <= getAcademicYear(today));
-  if (startedYears.length > 0) return Math.max(...startedYears);
-  return years.length > 0 ? Math.min(...years) : undefined;
-}

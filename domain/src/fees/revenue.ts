@@ -1,9 +1,17 @@
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 
 import type { CalendarDate } from '../dates';
-import { getPercentage } from '../numbers';
+import { formatPercentage, getPercentage } from '../numbers';
 import { compareNaturally } from '../text';
-import type { FeeHeadRevenue, ProgrammeRevenue, RevenueTotals, YearRevenue } from './types';
+import { getAcademicYear } from './academicYears';
+import type {
+  DayBook,
+  FeeHeadRevenue,
+  ProgrammeRevenue,
+  ReceiptTotal,
+  RevenueTotals,
+  YearRevenue,
+} from './types';
 
 export interface RevenueFigures extends RevenueTotals {
   outstandingPaise: number;
@@ -36,6 +44,27 @@ export function getNetBilledPaise({ billedPaise, waivedPaise }: RevenueTotals): 
 /** Null when nothing is expected. */
 export function getCollectionPct(totals: RevenueTotals): number | null {
   return getPercentage(totals.collectedPaise, getNetBilledPaise(totals));
+}
+
+/** Never "100%" while something is outstanding. */
+export function formatCollectionPct(totals: RevenueTotals): string {
+  const collectionPct = getCollectionPct(totals);
+  return collectionPct === null ? '–' : formatPercentage(collectionPct, [100]);
+}
+
+/** The latest billed year that has started, else the earliest billed year. */
+export function findDefaultRevenue(
+  revenues: YearRevenue[],
+  today: CalendarDate,
+): YearRevenue | undefined {
+  const billedYears = sortBy(
+    revenues.filter(({ billedPaise }) => billedPaise > 0),
+    ['academicYear'],
+  );
+  const startedYears = billedYears.filter(
+    ({ academicYear }) => academicYear <= getAcademicYear(today),
+  );
+  return startedYears.at(-1) ?? billedYears[0];
 }
 
 function addRevenues(revenues: FeeHeadRevenue[], today: CalendarDate): RevenueFigures {
@@ -99,4 +128,13 @@ export function listMonthlyCollections(revenue: YearRevenue): MonthlyCollection[
     .filter(([, collectedPaise]) => collectedPaise > 0)
     .map(([month, collectedPaise]) => ({ month: `${month}-01`, collectedPaise }));
   return sortBy(collections, ['month']);
+}
+
+/** A day without a payment has no `dayBook`. */
+export function getDayTotal(dayBook: DayBook | null): ReceiptTotal {
+  const totals = Object.values(dayBook?.totalByMethod ?? {});
+  return {
+    amountPaise: sumBy(totals, ({ amountPaise }) => amountPaise),
+    receiptCount: sumBy(totals, ({ receiptCount }) => receiptCount),
+  };
 }

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates';
-import { defineInstitutionCollection } from '../paths';
+import { defineInstitutionCollection, type DocumentPath } from '../paths';
 import type { PersonReference } from '../people/types';
 
 export const MAX_FEE_HEAD_COUNT = 50;
@@ -139,9 +139,14 @@ export interface YearRevenue extends RevenueTotals {
   collectedPaiseByMonth?: Record<string, number>;
 }
 
+export interface ReceiptTotal {
+  amountPaise: number;
+  receiptCount: number;
+}
+
 /** One day's running totals, without cancelled receipts; keyed by date. */
 export interface DayBook {
-  totalByMethod: Partial<Record<PaymentMethod, { amountPaise: number; receiptCount: number }>>;
+  totalByMethod: Partial<Record<PaymentMethod, ReceiptTotal>>;
 }
 
 export const feeHeadCollection = defineInstitutionCollection<FeeHead>('feeHeads');
@@ -152,3 +157,7 @@ export const programmeRevenueCollection =
   defineInstitutionCollection<ProgrammeRevenue>('programmeRevenues');
 export const yearRevenueCollection = defineInstitutionCollection<YearRevenue>('yearRevenues');
 export const dayBookCollection = defineInstitutionCollection<DayBook>('dayBooks');
+
+export function getReceiptCounterPath(institutionId: string): DocumentPath<{ lastNumber: number }> {
+  return `institutions/${institutionId}/counters/receipts`;
+}

@@ -22,9 +22,8 @@ import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { getCollection, getReference, type Reader, readDocument, readDocuments } from '../database';
 import type { Dependencies } from '../dependencies';
 import { queryOverdueDues } from '../fees/overdueDues';
+import { MAX_IN_FILTER_SIZE } from '../firestoreLimits';
 
-/** The most values that an `in` filter takes. */
-const STUDENTS_PER_TRANSACTION = 30;
 /** The recomputes of a class's courses contend for the same students. */
 const MAX_ATTEMPT_COUNT = 15;
 
@@ -125,7 +124,7 @@ export async function refreshEligibility(
     if (!customRules.some(({ metric }) => metric === 'internalMarks')) return;
   }
   await Promise.all(
-    chunk(uniq(refresh.studentIds), STUDENTS_PER_TRANSACTION).map((studentIds) =>
+    chunk(uniq(refresh.studentIds), MAX_IN_FILTER_SIZE).map((studentIds) =>
       database.runTransaction(
         (transaction) =>
           refreshStatuses(transaction, { ...refresh, studentIds }, dependencies.getNow()),

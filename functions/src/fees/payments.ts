@@ -15,10 +15,10 @@ import {
   type FeeDue,
   type FeePayment,
   feePaymentCollection,
+  getReceiptCounterPath,
   PAYMENT_METHOD_LABELS,
 } from '@sopan/domain/fees/types';
 import { buildLinkPath } from '@sopan/domain/links';
-import { defineInstitutionCollection } from '@sopan/domain/paths';
 import { pick, uniq } from 'es-toolkit';
 
 import type { CommandContext } from '../commands/types';
@@ -36,8 +36,6 @@ import { readDues } from './newDues';
 import { saveDues } from './saveDues';
 import { assertAmountFits } from './studentDues';
 import { writePaymentRevenue } from './writeRevenue';
-
-const counterCollection = defineInstitutionCollection<{ lastNumber: number }>('counters');
 
 async function requireStudentDues(
   { transaction, institution }: CommandContext,
@@ -130,7 +128,7 @@ export async function recordPayment(
     await assertReferenceIsUnused(context, referenceKey);
   }
   // Every payment contends for the counter, so it is read as late as possible.
-  const counterPath = counterCollection.getDocumentPath(institution.id, 'receipts');
+  const counterPath = getReceiptCounterPath(institution.id);
   const receiptNumber = ((await readDocument(transaction, counterPath))?.lastNumber ?? 0) + 1;
 
   const payment: FeePayment = {

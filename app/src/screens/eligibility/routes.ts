@@ -1,3 +1,5 @@
 export type EligibilityRoutes = {
+  EligibilityList: undefined;
+  EligibilityRules: undefined;
   StudentEligibility: { studentId: string; termId?: string };
 };
