@@ -1,5 +1,5 @@
-import { RefusalError } from '../errors';
 import { findHeader, getCellText, matchesHeading } from '../files/columns';
+import { createFileError } from '../files/fileError';
 import type { Worksheet } from '../files/types';
 
 export const MAX_COURSE_FILE_ROW_COUNT = 2000;
@@ -53,10 +53,6 @@ export interface CourseFileRow extends Record<CourseField, string> {
   location: string;
 }
 
-function createFileError(message: string, userMessage: string): RefusalError {
-  return new RefusalError('invalid-argument', message, { userMessage, fieldName: 'file' });
-}
-
 function parseWorksheet({ name, rows }: Worksheet, includesSheetName: boolean): CourseFileRow[] {
   const header = findHeader(rows, HEADINGS_BY_FIELD);
   if (!header) return [];
@@ -69,7 +65,8 @@ function parseWorksheet({ name, rows }: Worksheet, includesSheetName: boolean): 
       title: getText('title'),
       programme: getText('programme'),
       faculty: getText('faculty'),
-      batch: getText('batch'),
+      // Some exporters write the year 2025 as "2025.0".
+      batch: getText('batch').replace(/\.0+$/, ''),
       sections: getText('sections'),
       labBatches: getText('labBatches'),
     };

@@ -132,6 +132,7 @@ test('enrols every section of a batch when none is named', () => {
 test.each([
   [['CS301', 'Algorithms', '', 'Meera Iyer', '2025', 'A'], 'unchanged'],
   [['CS301', 'Algorithms'], 'unchanged'],
+  [['CS301', 'Algorithms', '', '', '2025.0', 'A'], 'unchanged'],
   [['CS301', 'Advanced Algorithms'], 'changed'],
   [['CS301', 'Algorithms', '', 'Ravi Kumar'], 'changed'],
   [['CS301', 'Algorithms', '', '', '2025', 'A, B'], 'changed'],

@@ -7,13 +7,12 @@ import { getFirestore, type Query } from 'firebase-admin/firestore';
 
 import { getCollection, readDocument, readDocuments } from '../database';
 import type { Dependencies } from '../dependencies';
+import { MAX_IN_FILTER_SIZE } from '../firestoreLimits';
 import { readOpenTermIds } from '../institution/institutionDocuments';
 import { writeCourseWithRoster } from './courseDocuments';
 import { queryTermCourses, readEnrolments } from './courseReads';
 import { courseSuspensionsCollection, readSuspendedIds, writeSuspendedIds } from './suspensions';
 
-/** Firestore's limit for `array-contains-any`. */
-const MAX_FILTER_VALUE_COUNT = 30;
 const CONCURRENT_COURSE_COUNT = 10;
 
 async function findIdsListingAny(
@@ -22,7 +21,7 @@ async function findIdsListingAny(
   ids: string[],
 ): Promise<string[]> {
   const snapshots = await Promise.all(
-    chunk(ids, MAX_FILTER_VALUE_COUNT).map((values) =>
+    chunk(ids, MAX_IN_FILTER_SIZE).map((values) =>
       query.where(fieldName, 'array-contains-any', values).select().get(),
     ),
   );

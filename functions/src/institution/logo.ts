@@ -1,5 +1,5 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
-import { RefusalError } from '@sopan/domain/errors';
+import { createFileError } from '@sopan/domain/files/fileError';
 import { MAX_LOGO_SIDE_PIXELS, MAX_LOGO_SIZE_BYTES } from '@sopan/domain/institution/schemas';
 
 import type { CommandContext } from '../commands/types';
@@ -19,19 +19,18 @@ export const deleteLogoJob: JobDefinition<{ logoPath: string }, null, null> = {
 
 function validateLogo(content: Buffer): void {
   if (content.length > MAX_LOGO_SIZE_BYTES) {
-    throw new RefusalError(
-      'invalid-argument',
+    throw createFileError(
       `sizeBytes=${content.length} exceeds ${MAX_LOGO_SIZE_BYTES}`,
-      { userMessage: 'Choose a picture smaller than 2 MB.', fieldName: 'file' },
+      'Choose a picture smaller than 2 MB.',
     );
   }
   try {
     validatePng(content, MAX_LOGO_SIDE_PIXELS);
   } catch (error) {
-    throw new RefusalError('invalid-argument', `logo is not a usable PNG: ${String(error)}`, {
-      userMessage: `This picture can't be used. Choose a PNG of up to ${MAX_LOGO_SIDE_PIXELS} pixels a side.`,
-      fieldName: 'file',
-    });
+    throw createFileError(
+      `logo is not a usable PNG: ${String(error)}`,
+      `This picture can't be used. Choose a PNG of up to ${MAX_LOGO_SIDE_PIXELS} pixels a side.`,
+    );
   }
 }
 

@@ -35,7 +35,7 @@ export function useSetupSteps(): ReadResult<SetupProgress> {
       students.length === 0 && 'students',
     ]);
     const hasCourses = courses.length > 0;
-    const steps = compact<SetupStep>([
+    const steps = compact<SetupStep | false>([
       {
         title: 'Name, logo and thresholds',
         subtitle: institution.isReviewed ? 'Done' : 'Make the app your own',
