@@ -19,7 +19,7 @@ export function Stack({
   style,
   ...props
 }: StackProps): ReactElement {
-  const layout = { gap, alignItems: align, justifyContent: justify };
+  const layout = { rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify };
   return <View style={[layout, fills && { flex: 1, minWidth: 0 }, style]} {...props} />;
 }
 

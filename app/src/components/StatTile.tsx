@@ -57,4 +57,4 @@ export function TileRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tile: { padding: 14 } });
+const styles = StyleSheet.create({ tile: { padding: 14, justifyContent: 'space-between' } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Colors, Tone } from '../theme/colors';
@@ -31,11 +31,15 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const color = getTextColor(useColors(), variant, tone);
+  // Inter's tabular forms also widen the hyphen, which would split words such as "e-mail".
+  const hasHyphen = Children.toArray(props.children).some(
+    (child) => typeof child === 'string' && child.includes('-'),
+  );
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        styles.text,
+        !hasHyphen && styles.tabular,
         textStyles[variant],
         { color, textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
@@ -46,4 +50,4 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ text: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

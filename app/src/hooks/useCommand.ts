@@ -1,4 +1,9 @@
-import type { CommandInput, CommandName, CommandResult } from '@sopan/domain/commands/commandTable';
+import {
+  type CommandInput,
+  type CommandName,
+  type CommandResult,
+  commandTable,
+} from '@sopan/domain/commands/commandTable';
 import { isEqual } from 'es-toolkit';
 import { useCallback, useRef, useState } from 'react';
 
@@ -45,7 +50,8 @@ export function useExecuteCommand<Name extends CommandName>(
       const outcome = await sendCommand(firebase.functions, request);
       if (outcome.isOk) {
         if (openRequest.current?.requestId === requestId) openRequest.current = null;
-        readStore.refresh();
+        // A command that stores no result changes no count that the caller can read.
+        if (commandTable[commandName].storesResult !== false) readStore.refresh();
       }
       return outcome;
     },

@@ -10,7 +10,7 @@ export type Outcome<Result> = { isOk: true; result: Result } | { isOk: false; fa
 
 export const OFFLINE_FAILURE: Failure = {
   kind: 'offline',
-  message: 'This needs a connection. Check your connection and try again.',
+  message: 'You are offline. Check your connection and try again.',
 };
 
 function toFailure(error: FunctionsError): Failure {

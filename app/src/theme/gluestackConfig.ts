@@ -1,5 +1,6 @@
 import { createComponents, createConfig, createStyle } from '@gluestack-ui/themed';
 
+import { WHITE } from './brandColors';
 import { fontFamilies, radii, spacing } from './tokens';
 
 const components = createComponents({
@@ -12,7 +13,11 @@ const components = createComponents({
     },
   }),
   Spinner: createStyle({ variants: {} }),
-  Switch: createStyle({ variants: {}, ':disabled': { opacity: 0.45 } }),
+  Switch: createStyle({
+    variants: {},
+    props: { activeThumbColor: WHITE },
+    ':disabled': { opacity: 0.45 },
+  }),
 });
 
 /** Colours are passed as props instead: gluestack ignores token changes after mount. */

@@ -116,7 +116,8 @@ export function ProjectionChart({
           numberOfLines: 1,
           allowFontScaling: false,
         } as const;
-        const top = getY(value) - MARGIN.top;
+        const isProjection = projection && index === lastIndex;
+        const top = getY(isProjection ? projection.high : value) - MARGIN.top;
         return (
           <View
             key={index}

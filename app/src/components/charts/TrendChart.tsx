@@ -44,6 +44,7 @@ export function TrendChart({
         weight="semibold"
         align="center"
         allowFontScaling={false}
+        style={{ width: VALUE_LABEL_WIDTH }}
       >
         {formatValue(value)}
       </Text>
@@ -76,7 +77,7 @@ export function TrendChart({
         dataPointsColor={color}
         dataPointsRadius={4.5}
         dataPointLabelWidth={VALUE_LABEL_WIDTH}
-        dataPointLabelShiftY={-18}
+        dataPointLabelShiftY={-14}
         hideRules
         hideYAxisText
         yAxisLabelWidth={0}
