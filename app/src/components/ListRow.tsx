@@ -21,6 +21,8 @@ export interface ListRowProps {
   /** A figure at the end of the row. */
   value?: string;
   trailing?: ReactNode;
+  /** A button or menu on a row with `onPress`. Screen readers cannot reach one in `trailing`. */
+  control?: ReactNode;
   /** Below the subtitle: badges or a progress bar. */
   children?: ReactNode;
   onPress?: () => void;
@@ -39,52 +41,62 @@ export function ListRow({
   leading,
   value,
   trailing,
+  control,
   children,
   onPress,
   isChecked,
-  hasChevron = Boolean(onPress) && !trailing && isChecked === undefined,
+  hasChevron = Boolean(onPress) && !trailing && !control && isChecked === undefined,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
-  const row = (
-    <RowFrame>
-      <Row gap={spacing.md} style={styles.row}>
-        {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-        <Stack fills gap={2}>
-          <Text variant="rowTitle">{title}</Text>
-          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-          {children ? (
-            <Stack gap={spacing.sm} style={styles.details}>
-              {children}
-            </Stack>
-          ) : null}
-        </Stack>
-        {value ? (
-          <Text variant="rowTitle" align="right" style={styles.value}>
-            {value}
-          </Text>
+  const content = (
+    <Row gap={spacing.md} style={styles.row}>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <Stack fills gap={2}>
+        <Text variant="rowTitle">{title}</Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {children ? (
+          <Stack gap={spacing.sm} style={styles.details}>
+            {children}
+          </Stack>
         ) : null}
-        {trailing}
-        {isChecked !== undefined && (
-          <Icon
-            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-            size={24}
-            tone={isChecked ? 'primary' : 'neutral'}
-          />
-        )}
-        {hasChevron && <Icon name="chevron-forward" size={18} tone="neutral" />}
+      </Stack>
+      {value ? (
+        <Text variant="rowTitle" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {isChecked !== undefined && (
+        <Icon
+          name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          tone={isChecked ? 'primary' : 'neutral'}
+        />
+      )}
+      {hasChevron && <Icon name="chevron-forward" size={18} tone="neutral" />}
+    </Row>
+  );
+  const makePressable = (row: ReactElement): ReactElement =>
+    !onPress ? (
+      row
+    ) : (
+      <Touchable
+        onPress={onPress}
+        role={isChecked === undefined ? 'button' : 'checkbox'}
+        aria-checked={isChecked}
+        aria-label={accessibilityLabel}
+      >
+        {row}
+      </Touchable>
+    );
+  if (!control) return makePressable(<RowFrame>{content}</RowFrame>);
+  return (
+    <RowFrame>
+      <Row>
+        <Stack fills>{makePressable(content)}</Stack>
+        {control}
       </Row>
     </RowFrame>
-  );
-  if (!onPress) return row;
-  return (
-    <Touchable
-      onPress={onPress}
-      role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-checked={isChecked}
-      aria-label={accessibilityLabel}
-    >
-      {row}
-    </Touchable>
   );
 }
 

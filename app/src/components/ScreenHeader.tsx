@@ -38,6 +38,8 @@ export function ScreenHeader({
   const navigation = use(NavigationContext);
   const isTabScreen = useIsTabScreen();
   const hasBackButton = use(NavigationRouteContext) !== undefined && !isTabScreen && !leading;
+  // A title of one word cannot wrap, so the actions give way to it.
+  const isSingleWord = !subtitle && !title.includes(' ');
   const { top } = useSafeAreaInsets();
   const { surface } = useColors();
   return (
@@ -47,11 +49,11 @@ export function ScreenHeader({
         {hasBackButton && (
           <IconButton icon="chevron-back" label="Back" onPress={() => navigation?.goBack()} />
         )}
-        <Stack fills gap={0}>
+        <Stack fills={!isSingleWord} gap={0} style={isSingleWord && styles.wholeTitle}>
           <Text
             role="heading"
             variant={hasBackButton || leading ? 'section' : 'title'}
-            numberOfLines={subtitle ? 1 : 2}
+            numberOfLines={subtitle || isSingleWord ? 1 : 2}
           >
             {title}
           </Text>
@@ -85,7 +87,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   withBack: { paddingLeft: spacing.xs },
-  actions: { maxWidth: '55%', paddingLeft: spacing.xs },
+  wholeTitle: { flexGrow: 1, maxWidth: '65%' },
+  actions: { flexShrink: 1, maxWidth: '55%', paddingLeft: spacing.xs },
   toolbar: { paddingHorizontal: spacing.lg },
   lastToolbar: { paddingBottom: spacing.sm },
 });

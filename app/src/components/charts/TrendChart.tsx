@@ -9,7 +9,8 @@ import { Text } from '../Text';
 import type { ChartPoint } from './ProjectionChart';
 import { useChartWidth } from './useChartWidth';
 
-const VALUE_LABEL_WIDTH = 56;
+/** The chart's own value labels are placed differently on each platform, so these are overlaid. */
+const VALUE_LABEL_OFFSET = 14;
 /** Room above the highest point for its label, as a share of the scale. */
 const HEADROOM_FACTOR = 1.25;
 
@@ -34,22 +35,7 @@ export function TrendChart({
   const [width, onLayout] = useChartWidth();
   const step = width / Math.max(points.length, 1);
   const color = colors[tone].text;
-  const data = points.map(({ label, value }) => ({
-    label,
-    value,
-    dataPointLabelComponent: () => (
-      <Text
-        variant="caption"
-        tone="default"
-        weight="semibold"
-        align="center"
-        allowFontScaling={false}
-        style={{ width: VALUE_LABEL_WIDTH }}
-      >
-        {formatValue(value)}
-      </Text>
-    ),
-  }));
+  const scaleMax = (Math.max(maxValue, ...points.map(({ value }) => value)) || 1) * HEADROOM_FACTOR;
   return (
     <View
       accessible
@@ -59,10 +45,10 @@ export function TrendChart({
       style={{ overflow: 'hidden' }}
     >
       <LineChart
-        data={data}
+        data={points}
         width={width}
         height={height}
-        maxValue={(Math.max(maxValue, ...points.map(({ value }) => value)) || 1) * HEADROOM_FACTOR}
+        maxValue={scaleMax}
         spacing={step}
         initialSpacing={step / 2}
         endSpacing={0}
@@ -76,8 +62,6 @@ export function TrendChart({
         endOpacity={0}
         dataPointsColor={color}
         dataPointsRadius={4.5}
-        dataPointLabelWidth={VALUE_LABEL_WIDTH}
-        dataPointLabelShiftY={-14}
         hideRules
         hideYAxisText
         yAxisLabelWidth={0}
@@ -89,6 +73,24 @@ export function TrendChart({
           fontSize: 11,
         }}
       />
+      {points.map(({ value }, index) => (
+        <Text
+          key={index}
+          variant="caption"
+          tone="default"
+          weight="semibold"
+          align="center"
+          allowFontScaling={false}
+          style={{
+            position: 'absolute',
+            left: index * step,
+            width: step,
+            top: height * (1 - value / scaleMax) - VALUE_LABEL_OFFSET,
+          }}
+        >
+          {formatValue(value)}
+        </Text>
+      ))}
     </View>
   );
 }

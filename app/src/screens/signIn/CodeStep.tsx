@@ -68,8 +68,8 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
     <PlainScreen>
       <Stack gap={0}>
         <SignInHeading title="Check your e-mail">We sent a 6-digit code to</SignInHeading>
-        <Row style={{ marginTop: -spacing.sm }}>
-          <Text variant="rowTitle" style={{ flexShrink: 1 }}>
+        <Row wraps style={{ marginTop: -spacing.sm, rowGap: 0 }}>
+          <Text variant="rowTitle" style={{ maxWidth: '100%', paddingVertical: spacing.md }}>
             {email}
           </Text>
           <Button variant="link" label="Change" onPress={onChangeEmail} />

@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { useSubmitForm } from '../../components/form/useSubmitForm';
 import { PlainScreen } from '../../components/PlainScreen';
+import { Stack } from '../../components/Stack';
 import { useServices } from '../../hooks/useServices';
 import { requestCode } from '../../services/auth';
+import { PrivacyLink } from '../account/AccountLinks';
 import { SignInButton } from './SignInButton';
 import { SignInHeading } from './SignInHeading';
 
@@ -39,6 +41,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         onSubmitEditing={form.submit}
       />
       <SignInButton form={form} label="Send code" />
+      <Stack align="center">
+        <PrivacyLink />
+      </Stack>
     </PlainScreen>
   );
 }

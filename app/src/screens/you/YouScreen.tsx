@@ -31,7 +31,9 @@ export function YouScreen(): ReactElement {
           <Avatar name={displayName} size={56} />
           <Stack fills gap={2}>
             <Text variant="section">{displayName}</Text>
-            <Text variant="secondary">{user.email}</Text>
+            <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+              {user.email}
+            </Text>
           </Stack>
           <IconButton icon="pencil" label="Edit your name" onPress={() => setIsEditingName(true)} />
         </Row>
