@@ -1,6 +1,7 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import { noticeCollection } from '@sopan/domain/notices/types';
-import { requireDocument } from '@sopan/functions/database';
+import { userNotificationCollection } from '@sopan/domain/notifications/types';
+import { getCollection, requireDocument } from '@sopan/functions/database';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { waitForJob } from '../fixtures/jobs';
@@ -9,6 +10,19 @@ import { SEED_IDS } from './ids';
 import type { SeedStep } from './types';
 
 const ACKNOWLEDGING_STUDENT_COUNT = 45;
+const MARKS_INTERVAL_MS = 47 * 60 * 60 * 1000;
+
+/** The seed enters a term's marks at once; this spreads their notifications over the past weeks. */
+async function backdateMarksNotifications({ userId }: Member): Promise<void> {
+  const notifications = getCollection(userNotificationCollection.getPath(userId));
+  const { docs } = await notifications.where('kind', '==', 'marks').get();
+  const batch = getFirestore().batch();
+  for (const [index, { ref }] of docs.entries()) {
+    const createdAt = Date.now() - (index + 1) * MARKS_INTERVAL_MS;
+    batch.update(ref, { createdAt, isRead: index > 0 });
+  }
+  await batch.commit();
+}
 
 export const seedNotices: SeedStep = async ({ college, runCommand }) => {
   const institutionId = college.institution.id;
@@ -56,5 +70,8 @@ export const seedNotices: SeedStep = async ({ college, runCommand }) => {
       .map((student) =>
         runCommand(student, 'acknowledgeNotice', { noticeId: visitNoticeId }, { daysAgo: 2 }),
       ),
+  );
+  await Promise.all(
+    [college.student, college.strugglingStudent, college.parent].map(backdateMarksNotifications),
   );
 };

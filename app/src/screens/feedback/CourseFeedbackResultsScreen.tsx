@@ -36,7 +36,7 @@ function ConfidenceChart({ report, plan }: ResultsProps): ReactElement | null {
   return (
     <ChartCard
       title={`Students are least confident in ${lowestItem.label}`}
-      subtitle={`Their own rating of ${MAX_RATING} for each outcome`}
+      subtitle={`Their own confidence in each outcome, out of ${MAX_RATING}`}
     >
       <RatingBars items={items} />
     </ChartCard>

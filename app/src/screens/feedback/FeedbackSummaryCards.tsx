@@ -89,7 +89,7 @@ export function FeedbackItemsChart({
           ? `${formatList(lowLabels, 3)} ${verb} below ${minimum}`
           : `Every item is at ${minimum} or above`
       }
-      subtitle={`Average of ${MAX_RATING}${previous ? `, and the change since ${previous.termName}` : ''}`}
+      subtitle={`Out of ${MAX_RATING}${previous ? `, with the change since ${previous.termName}` : ''}`}
       action={action}
     >
       <RatingBars items={summary.items} previousItems={previous?.items} />

@@ -61,9 +61,10 @@ export function ProgrammeFeedbackScreen(): ReactElement {
   return (
     <ListScreen
       title="Feedback"
+      actions={<TermPicker termId={term?.id} onChange={selectTerm} />}
       toolbar={
         programmeId && (
-          <Row wraps>
+          <Row>
             <Dropdown
               title="Programme"
               tone="primary"
@@ -71,7 +72,6 @@ export function ProgrammeFeedbackScreen(): ReactElement {
               value={programmeId}
               onChange={selectProgramme}
             />
-            <TermPicker termId={term?.id} onChange={selectTerm} />
           </Row>
         )
       }

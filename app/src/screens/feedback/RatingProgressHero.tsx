@@ -30,9 +30,9 @@ export function RatingProgressHero({
     <HeroCard>
       <Row gap={spacing.lg}>
         <ProgressRing
-          size={76}
+          size={totalCount < 100 ? 76 : 96}
           valuePct={getPercentage(ratedCount, totalCount)}
-          label={String(ratedCount)}
+          label={`${ratedCount}/${totalCount}`}
         />
         <Stack fills gap={spacing.xs}>
           <Text variant="section">

@@ -30,7 +30,7 @@ function SkillsChart({ ratings }: { ratings: SkillRating[] }): ReactElement {
   return (
     <>
       <ChartCard
-        title={`${summary.strengths[0]?.label} is the strongest skill`}
+        title={`Strongest skills: ${formatList(summary.strengths.map(({ label }) => label))}`}
         subtitle={`Out of ${MAX_RATING}, rated by ${formatList(raterNames, 2)}`}
       >
         <RatingBars items={summary.items} />
