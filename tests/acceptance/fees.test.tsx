@@ -19,7 +19,8 @@ test('check 5: 70% attendance against a 75% minimum is ineligible, with the reas
   await writeCells(await createCourse(college), { [college.student.id]: buildAttendance(7, 10) });
   await renderApp(college.student);
 
-  await pressButton(/Not eligible.*Attendance 70%/);
+  await screen.findByText('Not eligible');
+  await pressButton('Attendance 70%');
 
   expect(await screen.findByText('Reason: attendance')).toBeOnTheScreen();
   expect(screen.getByText('Attend the next 2 classes in a row to reach 75%.')).toBeOnTheScreen();

@@ -182,7 +182,7 @@ describe('eligibility', () => {
     await pressButton(/^Section/);
     await chooseOption(/Section A/);
     await pressButton(/^Not eligible$/);
-    await pressButton(/Aditi Rao.*Attendance: 70%; the minimum is 75%/);
+    await pressButton('Attendance: 70%; the minimum is 75%');
 
     await pressButton('Override the rules');
     await fillField('Note', 'Condoned');

@@ -36,7 +36,7 @@ export const eligibilityCommands = {
         .required()
         .max(MAX_CUSTOM_RULE_COUNT, `Use at most ${MAX_CUSTOM_RULE_COUNT} rules of your own.`)
         .test('unique-names', 'Give each rule a different name.', (rules = []) => {
-          const names = rules.map((rule) => rule?.name?.toLowerCase()).filter(Boolean);
+          const names = rules.map((rule) => String(rule?.name ?? '').toLowerCase()).filter(Boolean);
           return uniq(names).length === names.length;
         }),
     }),
