@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { activateUser } from '@sopan/functions/signIn/activateUser';
 import { getAuth } from 'firebase-admin/auth';
-import type { Browser, BrowserContext, Page } from 'playwright-core';
+import type { Browser, ConsoleMessage, Page, ViewportSize } from 'playwright-core';
 
 import { ROOT_DIRECTORY } from '../directories';
 import { LOOPBACK_HOST, PORTS } from '../emulators/addresses';
@@ -61,61 +61,76 @@ async function expandViewport(page: Page): Promise<void> {
   await page.setViewportSize({ width, height: Math.min(height + overflowHeight, MAX_FULL_HEIGHT) });
 }
 
-/** Keeps one browser context for as long as successive scenes have the same login. */
-export class SceneRecorder {
-  private session: { login: Scene['login']; context: BrowserContext } | undefined;
+function getViewportSize(width: number): ViewportSize {
+  return { width, height: Math.round(width * PHONE_ASPECT_RATIO) };
+}
 
-  constructor(
-    private readonly browser: Browser,
+/** Reloads one page for every scene, because a new browser window costs seconds. */
+export class SceneRecorder {
+  /** The login whose stored session the next scene can reuse. */
+  private reusableLogin: Scene['login'] | undefined;
+
+  private constructor(
+    private readonly page: Page,
     private readonly options: RecorderOptions,
   ) {}
 
+  static async create(browser: Browser, options: RecorderOptions): Promise<SceneRecorder> {
+    const viewport = getViewportSize(options.width);
+    const page = await browser.newPage({ viewport, deviceScaleFactor: 2, isMobile: true });
+    page.setDefaultTimeout(TIMEOUT_MS);
+    return new SceneRecorder(page, options);
+  }
+
   /** Returns the problems that occurred. A picture is saved even then, to show the failure. */
   async recordScene(scene: Scene): Promise<string[]> {
+    const { page } = this;
     const problems = new Set<string>();
-    // A cache left by an earlier scene would hide these states.
-    if (this.session?.login !== scene.login || scene.state) await this.closeSession();
-    const isNewSession = this.session === undefined;
-    this.session ??= { login: scene.login, context: await this.createContext() };
-    const page = await this.session.context.newPage();
-    page.on('pageerror', (error) => problems.add(`page error: ${error.message}`));
-    page.on('console', (message) => {
+    const reportPageError = (error: Error): unknown => problems.add(`page error: ${error.message}`);
+    const printConsoleError = (message: ConsoleMessage): void => {
       const text = message.text();
       if (message.type() !== 'error' || scene.state || DEV_SERVER_PATTERN.test(text)) return;
       console.warn(`  console.error in ${scene.name}: ${text.slice(0, MAX_MESSAGE_LENGTH)}`);
-    });
+    };
+    // A cache left by an earlier scene would hide the scene's state.
+    const keepsSession = this.reusableLogin === scene.login && !scene.state;
 
     try {
-      await this.openApp(page, isNewSession ? scene.login : null);
-      await this.arrangeScene(page, scene);
+      await this.resetPage(keepsSession);
+      page.on('pageerror', reportPageError).on('console', printConsoleError);
+      await this.openApp(keepsSession ? null : scene.login);
+      await this.arrangeScene(scene);
     } catch (error) {
       problems.add((error as Error).message);
     }
-    await this.savePictures(page, scene).catch((error: Error) => problems.add(error.message));
-    await page.close();
+    await this.savePictures(scene).catch((error: Error) => problems.add(error.message));
+    page.off('pageerror', reportPageError).off('console', printConsoleError);
     // Steps can sign out, pick a membership or leave unsynced edits.
-    if (scene.steps || scene.state || problems.size > 0) await this.closeSession();
+    const isReusable = !scene.steps && !scene.state && problems.size === 0;
+    this.reusableLogin = isReusable ? scene.login : undefined;
     return [...problems];
   }
 
-  private async closeSession(): Promise<void> {
-    await this.session?.context.close();
-    this.session = undefined;
+  private async resetPage(keepsSession: boolean): Promise<void> {
+    const { page, options } = this;
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await page.context().setOffline(false);
+    if (!keepsSession) {
+      // Leaving the app first keeps it from writing its state back.
+      await page.goto('about:blank');
+      const devTools = await page.context().newCDPSession(page);
+      await devTools.send('Storage.clearDataForOrigin', {
+        origin: options.previewUrl,
+        storageTypes: 'local_storage,indexeddb',
+      });
+      await devTools.detach();
+    }
+    await page.setViewportSize(getViewportSize(options.width));
+    await page.emulateMedia({ colorScheme: options.colorSchemes[0] });
   }
 
-  private async createContext(): Promise<BrowserContext> {
-    const { width, colorSchemes } = this.options;
-    const context = await this.browser.newContext({
-      viewport: { width, height: Math.round(width * PHONE_ASPECT_RATIO) },
-      deviceScaleFactor: 2,
-      isMobile: true,
-      colorScheme: colorSchemes[0],
-    });
-    context.setDefaultTimeout(TIMEOUT_MS);
-    return context;
-  }
-
-  private async openApp(page: Page, login: Scene['login']): Promise<void> {
+  private async openApp(login: Scene['login']): Promise<void> {
+    const { page } = this;
     await page.goto(this.options.previewUrl, { timeout: 4 * TIMEOUT_MS });
     await page.waitForFunction(() => window.sopanPreview !== undefined);
     if (this.options.hasLargeText) {
@@ -126,7 +141,8 @@ export class SceneRecorder {
     await page.evaluate((token) => window.sopanPreview.signIn(token), customToken);
   }
 
-  private async arrangeScene(page: Page, scene: Scene): Promise<void> {
+  private async arrangeScene(scene: Scene): Promise<void> {
+    const { page } = this;
     const { tab, state, steps } = scene;
     const route = tab ? 'Tabs' : scene.route;
     const params = typeof scene.params === 'function' ? await scene.params() : scene.params;
@@ -151,7 +167,8 @@ export class SceneRecorder {
     if (state || steps || this.options.isFullHeight) await waitUntilIdle(page, idleOptions);
   }
 
-  private async savePictures(page: Page, { name }: Scene): Promise<void> {
+  private async savePictures({ name }: Scene): Promise<void> {
+    const { page } = this;
     const { colorSchemes, variantSuffix } = this.options;
     for (const [index, colorScheme] of colorSchemes.entries()) {
       if (index > 0) {

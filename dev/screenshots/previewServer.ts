@@ -36,6 +36,8 @@ export async function exportPreview(): Promise<void> {
 export async function servePreview(): Promise<string> {
   const server = createServer(async (request, response) => {
     const { pathname } = new URL(request.url ?? '/', 'http://localhost');
+    // Chromium asks for an icon, and would log its absence as an error.
+    if (pathname === '/favicon.ico') return void response.writeHead(204).end();
     const filePath = path.join(OUTPUT_DIRECTORY, pathname === '/' ? 'index.html' : pathname);
     const content = await readFile(filePath).catch(() => null);
     response.writeHead(content ? 200 : 404, { 'Cache-Control': 'max-age=3600' }).end(content);

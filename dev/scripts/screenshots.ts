@@ -57,7 +57,7 @@ runScript(async () => {
   const colorSchemes: RecorderOptions['colorSchemes'] = values.both
     ? ['light', 'dark']
     : [values.dark ? 'dark' : 'light'];
-  const recorder = new SceneRecorder(await launchBrowser(executablePath), {
+  const recorder = await SceneRecorder.create(await launchBrowser(executablePath), {
     previewUrl: await servePreview(),
     colorSchemes,
     width,

@@ -9,6 +9,8 @@ import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../emulators/addresses';
 import { connectAdminApp } from '../emulators/adminApp';
 import { dispatchCommandAs } from '../fixtures/dispatchCommandAs';
 import { createDevDependencies } from '../functions/devDependencies';
+import { UsageError } from '../processes/runScript';
+import { waitUntil } from '../processes/waitUntil';
 import { seedAccreditation } from './accreditation';
 import { seedActions } from './actions';
 import { seedCollege } from './core/college';
@@ -17,11 +19,13 @@ import { seedFees } from './fees';
 import { getSeedEmail, SEED_IDS } from './ids';
 import { seedLeave } from './leave';
 import { seedNotices } from './notices';
+import { seedPeople } from './people';
 import { createRandom } from './random';
 import { seedRanking } from './ranking';
 import type { SeedContext, SeededCollege, SeedStep } from './types';
 
 const RANDOM_SEED = 20_260_801;
+const CLEAR_TIMEOUT_MS = 30_000;
 const SEEDED_MARKER_PATH = path.join(STATE_DIRECTORY, 'seeded');
 
 /** In the order in which they run. */
@@ -33,6 +37,7 @@ const STEPS: Record<string, SeedStep> = {
   actions: seedActions,
   ranking: seedRanking,
   accreditation: seedAccreditation,
+  people: seedPeople,
 };
 
 async function clearEmulators(): Promise<void> {
@@ -41,8 +46,11 @@ async function clearEmulators(): Promise<void> {
     `http://${LOOPBACK_HOST}:${PORTS.firestore}/${projectPath}/databases/(default)/documents`,
     `http://${LOOPBACK_HOST}:${PORTS.auth}/${projectPath}/accounts`,
   ]) {
-    const response = await fetch(url, { method: 'DELETE' });
-    if (!response.ok) throw new Error(`DELETE url=${url} returned status=${response.status}`);
+    // The Firestore emulator answers 500 while it still holds listeners of closed clients.
+    const isCleared = async (): Promise<boolean> => (await fetch(url, { method: 'DELETE' })).ok;
+    await waitUntil(isCleared, CLEAR_TIMEOUT_MS).catch(() => {
+      throw new UsageError('The emulators could not be cleared. Restart them and try again.');
+    });
   }
 }
 
