@@ -3,7 +3,7 @@ import {
   type StudentRecord,
   studentRecordCollection,
 } from '@sopan/domain/records/types';
-import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import type { CommandContext } from '../commands/types';
 import { getCollection, getReference } from '../database';
@@ -43,12 +43,22 @@ export function writeMarks(
       });
     if (cellEntries.length === 0) continue;
     changedCellCount += cellEntries.length;
-    const cellPaths = cellEntries.map(([itemId]) => new FieldPath('cells', itemId));
-    transaction.set(
-      getReference(studentRecordCollection.getDocumentPath(institution.id, courseId, studentId)),
-      { studentId, cells: Object.fromEntries(cellEntries), changedCellIds: [] },
-      { mergeFields: ['studentId', 'changedCellIds', ...cellPaths] },
+    const reference = getReference(
+      studentRecordCollection.getDocumentPath(institution.id, courseId, studentId),
     );
+    // Not `set` with `mergeFields`, whose cost in the SDK grows with the square of the cell count.
+    if (cellsByStudentId.has(studentId)) {
+      transaction.update(
+        reference,
+        Object.fromEntries(cellEntries.map(([itemId, cell]) => [`cells.${itemId}`, cell])),
+      );
+    } else {
+      transaction.create(reference, {
+        studentId,
+        cells: Object.fromEntries(cellEntries),
+        changedCellIds: [],
+      });
+    }
   }
   return changedCellCount;
 }

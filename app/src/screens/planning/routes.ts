@@ -1,5 +1,13 @@
+export type CourseTab = 'outcomes' | 'assessments' | 'attendance' | 'students';
+
 export type PlanningRoutes = {
-  CourseDetail: { courseId: string; tab?: 'outcomes' | 'assessments' | 'attendance' | 'students' };
+  CourseDetail: { courseId: string; tab?: CourseTab };
+  CoursePlan: { courseId: string };
+  /** Copies the course's plan to another course, or another course's plan into an empty one. */
+  CopyPlan: { courseId: string };
   AssessmentDetail: { courseId: string; assessmentId: string };
+  AddItems: { courseId: string; assessmentId: string };
   MarksImport: { courseId: string; assessmentId: string };
+  /** Without `assessmentId`, exports the course's internal marks. */
+  MarksExport: { courseId: string; assessmentId?: string };
 };
