@@ -2,14 +2,14 @@ import { GluestackUIProvider } from '@gluestack-ui/themed';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { OverlayProvider } from './components/OverlayProvider';
 import { ReducedMotionContext, useReducedMotionSetting } from './hooks/useReducedMotion';
-import { ServicesContext } from './hooks/useServices';
+import { ServicesContext, useServices } from './hooks/useServices';
 import type { NavigationRef } from './navigation/AppNavigator';
 import { FeaturesContext } from './navigation/feature';
 import { features } from './navigation/features';
@@ -31,12 +31,23 @@ interface AppProps {
   navigationRef?: NavigationRef;
 }
 
+/** An effect, because a listener could still write to the cache until its screen has unmounted. */
+function useClearCacheAfterSignOut(userId: string | undefined): void {
+  const { readCache } = useServices();
+  const previousUserId = useRef(userId);
+  useEffect(() => {
+    if (previousUserId.current && previousUserId.current !== userId) void readCache.clear();
+    previousUserId.current = userId;
+  }, [userId, readCache]);
+}
+
 function ThemedApp({ navigationRef }: Pick<AppProps, 'navigationRef'>): ReactElement | null {
   const { isRestored, user, appearance } = useAppSelector((state) => state.session);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const isMotionReduced = useReducedMotionSetting();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  useClearCacheAfterSignOut(user?.id);
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
   useEffect(() => {
     if (isReady) hideSplashScreen();
@@ -72,7 +83,7 @@ export function App({ services: deviceServices, navigationRef }: AppProps): Reac
     readCache: new ReadCache(deviceServices.storage),
   }));
   useEffect(() => followNetworkStatus(services), [services]);
-  useEffect(() => startSession(store, services, services.readCache), [store, services]);
+  useEffect(() => startSession(store, services), [store, services]);
 
   return (
     <ServicesContext value={services}>

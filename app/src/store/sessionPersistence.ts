@@ -2,7 +2,6 @@ import { pick } from 'es-toolkit';
 
 import { subscribeToUser } from '../services/auth';
 import type { DeviceServices, KeyValueStorage, Unsubscribe } from '../services/deviceServices';
-import type { ReadCache } from '../services/reads/ReadCache';
 import { restoreSession, setUser, type StoredSession } from './sessionSlice';
 import type { AppStore } from './store';
 
@@ -34,11 +33,7 @@ function saveSessionOnChange(store: AppStore, storage: KeyValueStorage): Unsubsc
  * Restores the stored session first: Firebase Auth reports its user only after a network request,
  * and a warm start must not wait for that.
  */
-export function startSession(
-  store: AppStore,
-  { firebase, storage }: DeviceServices,
-  readCache: ReadCache,
-): Unsubscribe {
+export function startSession(store: AppStore, { firebase, storage }: DeviceServices): Unsubscribe {
   let isStopped = false;
   let subscriptions: Unsubscribe[] = [];
   void loadSession(storage).then((storedSession) => {
@@ -46,11 +41,7 @@ export function startSession(
     store.dispatch(restoreSession(storedSession));
     subscriptions = [
       saveSessionOnChange(store, storage),
-      subscribeToUser(firebase, (user) => {
-        const previousUser = store.getState().session.user;
-        store.dispatch(setUser(user));
-        if (previousUser && previousUser.id !== user?.id) void readCache.clear();
-      }),
+      subscribeToUser(firebase, (user) => store.dispatch(setUser(user))),
     ];
   });
   return () => {

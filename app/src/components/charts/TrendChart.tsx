@@ -10,7 +10,7 @@ import type { ChartPoint } from './ProjectionChart';
 import { useChartWidth } from './useChartWidth';
 
 /** The chart's own value labels are placed differently on each platform, so these are overlaid. */
-const VALUE_LABEL_OFFSET = 14;
+const VALUE_LABEL_OFFSET = 17;
 /** Room above the highest point for its label, as a share of the scale. */
 const HEADROOM_FACTOR = 1.25;
 
