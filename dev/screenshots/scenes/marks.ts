@@ -69,7 +69,8 @@ export const scenes: Scene[] = [
     name: 'grid-offline',
     ...GRID,
     state: 'offline',
-    steps: (page) => pressButtons(page, 'Absent', '2', 'Next', '1', 'Decimal point', '5', 'Next', '3'),
+    steps: (page) =>
+      pressButtons(page, 'Absent', '2', 'Next', '1', 'Decimal point', '5', 'Next', '3'),
   },
   {
     name: 'grid-out-of-range',

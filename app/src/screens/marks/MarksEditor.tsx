@@ -86,8 +86,14 @@ export function MarksEditor(props: MarksEditorProps): ReactElement {
   function renderContent(): ReactElement {
     if (openIndex >= 0) return <StudentMarksView {...contentProps} rowIndex={openIndex} />;
     if (visibleRows.length > 0) {
+      // The key starts each new order or filter at its first row.
       return (
-        <MarksGrid {...contentProps} view={view} onEditView={() => setIsViewSheetOpen(true)} />
+        <MarksGrid
+          key={JSON.stringify(view)}
+          {...contentProps}
+          view={view}
+          onEditView={() => setIsViewSheetOpen(true)}
+        />
       );
     }
     return (
