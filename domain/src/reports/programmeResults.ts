@@ -2,7 +2,12 @@ import { groupBy, mapValues, meanBy, minBy, sortBy, sumBy, uniq } from 'es-toolk
 
 import type { CalculationSettings, Programme } from '../institution/types';
 import { isAtRisk } from '../prediction';
-import { computePoResults, getMeanAttainment, MAX_LEVEL } from '../scoring/attainment';
+import {
+  computePoResults,
+  getMeanAttainment,
+  getReachedLevel,
+  MAX_LEVEL,
+} from '../scoring/attainment';
 import { addAttendanceTotals } from '../scoring/attendance';
 import { addCounts, DISTRIBUTION_BANDS, getDistribution } from '../scoring/distribution';
 import { addBloomProfiles } from '../scoring/marksTotals';
@@ -83,9 +88,7 @@ export function summarizeProgramme(
   settings: CalculationSettings,
 ): ProgrammeSummary {
   const coResults = entries.flatMap((entry) => entry.coResults);
-  const coLevels = coResults.flatMap(({ attainment }) =>
-    attainment === null ? [] : [Math.floor(attainment)],
-  );
+  const coLevels = coResults.map(({ attainment }) => getReachedLevel(attainment));
   return {
     programmeId: programme.id,
     name: programme.name,
@@ -115,7 +118,9 @@ export interface InstitutionSummary extends ClassTotals {
   atRiskCount: number;
 }
 
-export function summarizeInstitutionReport(report: InstitutionReport): InstitutionSummary {
+export function summarizeInstitutionReport(
+  report: Pick<InstitutionReport, 'summaryByProgrammeId'>,
+): InstitutionSummary {
   const programmes = Object.values(report.summaryByProgrammeId).sort((left, right) =>
     compareNaturally(left.code, right.code),
   );

@@ -22,10 +22,13 @@ export interface ScoredAssessment extends AssessmentScore {
 }
 
 /** One student's scores down to the item, and the result that is stored from them. */
-export interface ScoredStudent {
-  enrolment: Enrolment;
+export interface ScoredCells {
   scores: ScoredAssessment[];
   result: StudentCourseResult;
+}
+
+export interface ScoredStudent extends ScoredCells {
+  enrolment: Enrolment;
 }
 
 export function sortAssessmentsByDate(assessments: Assessment[]): Assessment[] {
@@ -60,11 +63,10 @@ function buildAssessmentResults(
   }));
 }
 
-export function scoreStudent(
+export function scoreCells(
   { course, plan, settings }: CourseDefinition,
-  enrolment: Enrolment,
   cells: CellsById,
-): ScoredStudent {
+): ScoredCells {
   const scores = sortAssessmentsByDate(plan.assessments).map((assessment) => ({
     assessment,
     ...scoreAssessment(assessment, cells),
@@ -92,5 +94,13 @@ export function scoreStudent(
     }),
     attendance: getAttendanceTotal(cells),
   };
-  return { enrolment, scores, result };
+  return { scores, result };
+}
+
+export function scoreStudent(
+  definition: CourseDefinition,
+  enrolment: Enrolment,
+  cells: CellsById,
+): ScoredStudent {
+  return { enrolment, ...scoreCells(definition, cells) };
 }

@@ -126,3 +126,13 @@ export function getMeanAttainment(results: { attainment: number | null }[]): num
         2,
       );
 }
+
+/** Two decimals, as attainment is filed. */
+export function formatAttainment(attainment: number | null): string {
+  return attainment === null ? '–' : roundTo(attainment, 2).toFixed(2);
+}
+
+/** The level that a CO or PO figure has reached: 2.6 is still level 2. */
+export function getReachedLevel(attainment: number | null): Level | null {
+  return attainment === null ? null : (Math.floor(attainment) as Level);
+}

@@ -1,0 +1,81 @@
+import { type ActionTally, actionTallyCollection } from '@sopan/domain/actions/types';
+import {
+  type CourseReport,
+  courseReportCollection,
+  getProgrammeReportId,
+  type InstitutionReport,
+  institutionReportCollection,
+  type ProgrammeReport,
+  programmeReportCollection,
+  type StudentReport,
+  studentReportCollection,
+} from '@sopan/domain/reports/types';
+
+import {
+  describeDocument,
+  describeQuery,
+  type DocumentDescriptor,
+  type Filter,
+  type QueryDescriptor,
+} from './reads/descriptors';
+
+const MAX_TERMS_PER_STUDENT = 16;
+const MAX_OFFERINGS_PER_COURSE = 12;
+
+export function describeCourseReport(
+  institutionId: string,
+  courseId: string,
+): DocumentDescriptor<CourseReport> {
+  return describeDocument(courseReportCollection.getDocumentPath(institutionId, courseId));
+}
+
+/** The same course in every term. Faculty pass their id, because they read only their own. */
+export function describeCourseOfferings(
+  institutionId: string,
+  { code, programmeId }: Pick<CourseReport, 'code' | 'programmeId'>,
+  facultyId: string | null,
+): QueryDescriptor<CourseReport> {
+  const where: Filter<CourseReport>[] = [
+    ['code', '==', code],
+    ['programmeId', '==', programmeId],
+  ];
+  if (facultyId !== null) where.push(['facultyIds', 'array-contains', facultyId]);
+  return describeQuery(courseReportCollection.getPath(institutionId), {
+    where,
+    limit: MAX_OFFERINGS_PER_COURSE,
+  });
+}
+
+/** One student's reports of every term. */
+export function describeStudentHistory(
+  institutionId: string,
+  studentId: string,
+): QueryDescriptor<StudentReport> {
+  return describeQuery(studentReportCollection.getPath(institutionId), {
+    where: [['studentId', '==', studentId]],
+    limit: MAX_TERMS_PER_STUDENT,
+  });
+}
+
+export function describeProgrammeReport(
+  institutionId: string,
+  termId: string,
+  programmeId: string,
+): DocumentDescriptor<ProgrammeReport> {
+  const reportId = getProgrammeReportId(termId, programmeId);
+  return describeDocument(programmeReportCollection.getDocumentPath(institutionId, reportId));
+}
+
+export function describeInstitutionReport(
+  institutionId: string,
+  termId: string,
+): DocumentDescriptor<InstitutionReport> {
+  return describeDocument(institutionReportCollection.getDocumentPath(institutionId, termId));
+}
+
+export function describeActionTally(
+  institutionId: string,
+  termId: string,
+): DocumentDescriptor<ActionTally> {
+  return describeDocument(actionTallyCollection.getDocumentPath(institutionId, termId));
+}
