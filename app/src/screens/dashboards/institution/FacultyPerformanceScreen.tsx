@@ -36,7 +36,7 @@ function Figure({
   tone?: Tone;
 }): ReactElement {
   return (
-    <Stack accessible fills gap={2}>
+    <Stack accessible aria-label={`${label}: ${value}`} fills gap={2}>
       <Text variant="section" tone={tone}>
         {value}
       </Text>
