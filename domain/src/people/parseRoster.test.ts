@@ -52,6 +52,32 @@ test.each(['-', 'NA', 'N/A', '#N/A', 'nil'])('reads %s as a blank cell', (text) 
   expect(parseLines('Name,Roll No,Email', `Aditi,1,${text}`).rows[0]?.email).toBeNull();
 });
 
+test.each([
+  ['2024.0', '2024'],
+  ['2,024', '2024'],
+  ['1,00,245.00', '100245'],
+  ['２０２４', '2024'],
+  ['0071', '0071'],
+  ['24.10', '24.10'],
+])('reads the roll number and batch %s as %s', (text, expected) => {
+  const rows = [
+    ['Name', 'Roll No', 'Batch'],
+    ['Aditi', text, text],
+  ];
+  expect(parseRoster([{ name: 'A', rows }]).rows).toMatchObject([
+    { rollNumber: expected, batch: expected },
+  ]);
+});
+
+test.each(['Faculty.', 'Asst. Professor', 'ＴＥＡＣＨＥＲ'])('reads the role %s', (text) => {
+  expect(parseLines('Name,Email,Role', `Farida,f@c.example,${text}`).rows[0]?.role).toBe('faculty');
+});
+
+test('skips numbered blank rows and totals', () => {
+  const roster = parseLines('S No,Name,Roll No,Fee', '1,Aditi,1,500', '2,,,', 'Total,,,500');
+  expect(roster).toMatchObject({ rows: [{ name: 'Aditi' }], validationErrors: [] });
+});
+
 test('skips a repeated header row', () => {
   const roster = parseLines('Name,Roll No', 'Aditi,1', 'Name,Roll No', 'Dev,2');
   expect(roster.rows.map(({ name }) => name)).toEqual(['Aditi', 'Dev']);

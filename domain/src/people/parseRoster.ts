@@ -1,7 +1,6 @@
 import { compact, isEqual, uniq, uniqBy } from 'es-toolkit';
 import { ValidationError } from 'yup';
 
-import { RefusalError } from '../errors';
 import {
   findHeader,
   getCellText,
@@ -10,6 +9,7 @@ import {
   matchesHeading,
   SERIAL_NUMBER_HEADINGS,
 } from '../files/columns';
+import { createFileError } from '../files/fileError';
 import { isTruncatedRollNumber, TRUNCATED_ROLL_NUMBER_MESSAGE } from '../files/rollNumbers';
 import type { Worksheet } from '../files/types';
 import { ROLE_WORDS, ROSTER_HEADINGS, type RosterField } from './rosterColumns';
@@ -31,6 +31,7 @@ import { type Role, ROLES } from './types';
 /** What people type, and what a failed look-up formula leaves, in a cell that has no value. */
 const BLANK_CELL_PATTERN = /^([-–—]+|#?n\/a|n\.?a\.?|nil|null)$/i;
 const MAX_QUOTED_LENGTH = 60;
+const IDENTIFYING_FIELDS = ['name', 'firstName', 'lastName', 'rollNumber', 'email'] as const;
 const PARENT_FIELDS = [
   ['parentName', 'parentEmail'],
   ['fatherName', 'fatherEmail'],
@@ -41,6 +42,12 @@ type CellReader = (field: RosterField) => string;
 
 interface RosterSheet extends Worksheet {
   header: Header<RosterField>;
+}
+
+interface DataRow {
+  sheet: RosterSheet;
+  cells: string[];
+  rowNumber: number;
 }
 
 /** Its message is written for the admin who corrects the row. */
@@ -65,9 +72,18 @@ function validateCell<Value>(
 
 function parseRole(text: string): Role | null {
   if (text === '') return null;
-  const role = ROLES.find((candidate) => ROLE_WORDS[candidate].includes(text.toLowerCase()));
+  const role = ROLES.find((candidate) =>
+    matchesHeading(text.normalize('NFKC'), ROLE_WORDS[candidate]),
+  );
   if (role) return role;
   throw new RowError(`Role ${quoteText(text)}: Use student, faculty, parent or admin.`);
+}
+
+/** Undoes the number format that a spreadsheet gave an identifier: "2,024" and "2024.0" are "2024". */
+function removeNumberFormat(text: string): string {
+  const asciiText = text.normalize('NFKC').replace(/^([\d, ]+)\.00?$/, '$1');
+  const isGrouped = /^\d{1,3}([, ]\d{2,3})*[, ]\d{3}$/.test(asciiText);
+  return isGrouped ? asciiText.replace(/\D/g, '') : asciiText;
 }
 
 function parseEmail(label: string, text: string): string | null {
@@ -98,9 +114,13 @@ function parseFields(readCell: CellReader): Omit<RosterRow, keyof RosterLocation
     name: validateCell(nameSchema, 'Name', readName(readCell)),
     email: parseEmail('E-mail', readCell('email')),
     role: parseRole(readCell('role')),
-    rollNumber: validateCell(rollNumberSchema, 'Roll number', readCell('rollNumber')),
+    rollNumber: validateCell(
+      rollNumberSchema,
+      'Roll number',
+      removeNumberFormat(readCell('rollNumber')),
+    ),
     programme: readCell('programme') || null,
-    batch: validateCell(batchSchema, 'Batch', readCell('batch')),
+    batch: validateCell(batchSchema, 'Batch', removeNumberFormat(readCell('batch'))),
     section: validateCell(sectionSchema, 'Section', readCell('section')),
     mentor: readCell('mentor') || null,
     parents: parseParents(readCell),
@@ -129,20 +149,21 @@ function listIgnoredColumns({ rows, header }: RosterSheet): string[] {
   );
 }
 
-/** Without empty rows, and without the header rows that a printed list repeats on each page. */
-function listDataRows(
-  sheet: RosterSheet,
-): { sheet: RosterSheet; cells: string[]; rowNumber: number }[] {
-  const { rows, header } = sheet;
-  return rows.flatMap((cells, rowIndex) =>
-    rowIndex <= header.rowIndex || isEmptyRow(cells) || isEqual(cells, rows[header.rowIndex])
-      ? []
-      : [{ sheet, cells, rowNumber: rowIndex + 1 }],
-  );
+function createCellReader({ header }: RosterSheet, cells: string[]): CellReader {
+  return (field) =>
+    getCellText(cells, header.columnIndexByField[field]).replace(BLANK_CELL_PATTERN, '');
 }
 
-function createFileError(message: string, userMessage: string): RefusalError {
-  return new RefusalError('invalid-argument', message, { userMessage, fieldName: 'file' });
+/** Without spacer and total rows, and the header rows that a printed list repeats on each page. */
+function listDataRows(sheet: RosterSheet): DataRow[] {
+  const { rows, header } = sheet;
+  return rows.flatMap((cells, rowIndex) => {
+    const isDataRow =
+      rowIndex > header.rowIndex &&
+      IDENTIFYING_FIELDS.some(createCellReader(sheet, cells)) &&
+      !isEqual(cells, rows[header.rowIndex]);
+    return isDataRow ? [{ sheet, cells, rowNumber: rowIndex + 1 }] : [];
+  });
 }
 
 function assertRowCount(rowCount: number): void {
@@ -181,8 +202,7 @@ export function parseRoster(worksheets: Worksheet[]): ParsedRoster {
   };
   for (const { sheet, cells, rowNumber } of dataRows) {
     const location = { sheetName: sheets.length > 1 ? sheet.name : null, rowNumber };
-    const readCell: CellReader = (field) =>
-      getCellText(cells, sheet.header.columnIndexByField[field]).replace(BLANK_CELL_PATTERN, '');
+    const readCell = createCellReader(sheet, cells);
     try {
       if (!isEmptyRow(cells.slice(sheet.rows[sheet.header.rowIndex]?.length))) {
         throw new RowError('This row has more cells than the header. Quote text that has a comma.');

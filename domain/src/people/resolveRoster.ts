@@ -15,7 +15,10 @@ interface RosterLookups {
 
 /** Ignores case, spacing and punctuation, so that "B.E. CSE" matches "BE CSE". */
 function getMatchKey(text: string): string {
-  return text.toLowerCase().replace(/[\s.,\-()]/g, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s.,\-()]/g, '');
 }
 
 export function formatLocation({ sheetName, rowNumber }: RosterLocation): string {

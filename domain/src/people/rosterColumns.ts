@@ -50,6 +50,7 @@ export const ROLE_WORDS: Record<Role, string[]> = {
     'lecturer',
     'professor',
     'assistant professor',
+    'asst professor',
     'associate professor',
   ],
   student: ['student', 'students'],

@@ -48,9 +48,7 @@ export interface ResolvedRosterRow extends Omit<RosterRow, 'role' | 'programme' 
   mentorEmail: string | null;
 }
 
-export const ROSTER_ROW_STATUSES = ['new', 'changed', 'unchanged', 'faulty'] as const;
-
-export type RosterRowStatus = (typeof ROSTER_ROW_STATUSES)[number];
+export type RosterRowStatus = 'new' | 'changed' | 'unchanged' | 'faulty';
 
 export interface RosterRowOutcome extends RosterLocation {
   status: RosterRowStatus;

@@ -6,11 +6,12 @@ import {
   membershipCollection,
   membershipSummaryCollection,
 } from '@sopan/domain/people/types';
-import { chunk, compact, isEqual, pick, uniq } from 'es-toolkit';
+import { compact, isEqual, pick, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { createId, getCollection, getReference, readDocuments } from '../database';
-import { MAX_IN_FILTER_SIZE } from '../firestoreLimits';
+import { createId, getReference, readDocuments } from '../database';
+import { queryByValues } from '../queryByValues';
+import { getMemberships } from './queryMemberships';
 import { writeCohortCounts } from './writeCohortCounts';
 
 /** An outbox entry; its trigger calls every feature's `onMembershipsChanged`. */
@@ -28,20 +29,6 @@ function getSharedFields(membership: Membership): object {
     ...pick(membership, ['name', 'rollNumber', 'programmeId', 'batch', 'section']),
     ...pick(membership, ['mentor', 'parentIds']),
   };
-}
-
-async function readUserMemberships(
-  transaction: Transaction,
-  institutionId: string,
-  userIds: string[],
-): Promise<Membership[]> {
-  const collection = getCollection(membershipCollection.getPath(institutionId));
-  const snapshots = await Promise.all(
-    chunk(userIds, MAX_IN_FILTER_SIZE).map((ids) =>
-      transaction.get(collection.where('userId', 'in', ids)),
-    ),
-  );
-  return snapshots.flatMap(({ docs }) => docs.map((document) => document.data()));
 }
 
 function writeUserAccess(
@@ -83,7 +70,12 @@ export async function saveMemberships(
   );
   const previousVersions = await readDocuments(transaction, paths);
   const userIds = uniq(compact([...previousVersions, ...memberships].map((item) => item?.userId)));
-  const storedMemberships = await readUserMemberships(transaction, institutionId, userIds);
+  const storedMemberships = await queryByValues(
+    transaction,
+    getMemberships(institutionId),
+    'userId',
+    userIds,
+  );
   const savedIds = new Set(memberships.map(({ id }) => id));
   const nextMemberships = [
     ...storedMemberships.filter(({ id }) => !savedIds.has(id)),

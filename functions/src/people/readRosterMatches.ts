@@ -1,35 +1,34 @@
 import type { ResolvedRosterRow } from '@sopan/domain/people/rosterTypes';
 import type { Membership } from '@sopan/domain/people/types';
-import { chunk, compact, uniq, uniqBy } from 'es-toolkit';
-import type { Query, QuerySnapshot } from 'firebase-admin/firestore';
+import { chunk, compact, uniqBy } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { getMemberships } from '../access/queryMemberships';
-import { MAX_IN_FILTER_SIZE } from '../firestoreLimits';
+import { queryByValues } from '../queryByValues';
 
-const MAX_CONCURRENT_QUERY_COUNT = 20;
+/** Bounds the number of concurrent queries. */
+const ROWS_PER_BATCH = 300;
 
 /** Reads only the members whom `rows` name, so that the cost does not grow with the college. */
 export async function readRosterMatches(
+  transaction: Transaction | null,
   institutionId: string,
   rows: ResolvedRosterRow[],
-  runQuery: (query: Query<Membership>) => Promise<QuerySnapshot<Membership>>,
 ): Promise<Membership[]> {
-  const buildQueries = (fieldName: string, values: (string | null)[]): Query<Membership>[] =>
-    chunk(uniq(compact(values)), MAX_IN_FILTER_SIZE).map((batch) =>
-      getMemberships(institutionId).where(fieldName, 'in', batch),
-    );
-  const rollNumbers = rows.map(({ rollNumber }) => rollNumber);
-  const emails = rows.flatMap(({ email, mentorEmail, parents }) => [
-    email,
-    mentorEmail,
-    ...parents.map((parent) => parent.email),
-  ]);
-  const queries = [...buildQueries('rollNumber', rollNumbers), ...buildQueries('email', emails)];
-
-  const memberships: Membership[] = [];
-  for (const batch of chunk(queries, MAX_CONCURRENT_QUERY_COUNT)) {
-    const snapshots = await Promise.all(batch.map(runQuery));
-    memberships.push(...snapshots.flatMap(({ docs }) => docs.map((document) => document.data())));
+  const members = getMemberships(institutionId);
+  const matches: Membership[] = [];
+  for (const batch of chunk(rows, ROWS_PER_BATCH)) {
+    const rollNumbers = batch.map(({ rollNumber }) => rollNumber);
+    const emails = batch.flatMap(({ email, mentorEmail, parents }) => [
+      email,
+      mentorEmail,
+      ...parents.map((parent) => parent.email),
+    ]);
+    const results = await Promise.all([
+      queryByValues(transaction, members, 'rollNumber', compact(rollNumbers)),
+      queryByValues(transaction, members, 'email', compact(emails)),
+    ]);
+    matches.push(...results.flat());
   }
-  return uniqBy(memberships, ({ id }) => id);
+  return uniqBy(matches, ({ id }) => id);
 }

@@ -1,5 +1,4 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
-import { programmeCollection } from '@sopan/domain/institution/types';
 import type { JobReference } from '@sopan/domain/jobs/types';
 import { parseRoster } from '@sopan/domain/people/parseRoster';
 import { planRoster } from '@sopan/domain/people/planRoster';
@@ -15,9 +14,10 @@ import { countBy, sortBy } from 'es-toolkit';
 
 import { getMemberships } from '../access/queryMemberships';
 import type { CommandContext } from '../commands/types';
-import { createNotFoundError, getCollection } from '../database';
+import { createNotFoundError } from '../database';
 import { createTemporaryPath } from '../files/fileLinks';
 import { readWorksheets } from '../files/readWorksheets';
+import { readProgrammes } from '../institution/readProgrammes';
 import { startJob } from '../jobs/defineJob';
 import { readRosterMatches } from './readRosterMatches';
 import { createPlanOptions, hasNewAddress, rosterImportJob } from './rosterImportJob';
@@ -37,18 +37,18 @@ async function planImport(
 ): Promise<{ preview: RosterPreview; rowsToImport: ResolvedRosterRow[] }> {
   const worksheets = await readWorksheets(file.fileName, Buffer.from(file.base64, 'base64'));
   const { rows, validationErrors, ...ignored } = parseRoster(worksheets);
-  const { docs } = await getCollection(programmeCollection.getPath(institution.id)).get();
-  if (defaults.programmeId !== null && !docs.some(({ id }) => id === defaults.programmeId)) {
+  const programmes = await readProgrammes(institution.id);
+  if (defaults.programmeId !== null && !programmes.some(({ id }) => id === defaults.programmeId)) {
     throw createNotFoundError('programme', `programmeId=${defaults.programmeId}`);
   }
   const hasMentorNames = rows.some(({ mentor }) => mentor !== null && !mentor.includes('@'));
   const { resolvedRows, errors } = resolveRoster(rows, {
     defaultRole: defaults.role,
-    programmes: docs.map((document) => document.data()),
+    programmes,
     faculty: hasMentorNames ? await readFaculty(institution.id) : [],
   });
 
-  const stored = await readRosterMatches(institution.id, resolvedRows, (query) => query.get());
+  const stored = await readRosterMatches(null, institution.id, resolvedRows);
   const options = createPlanOptions(institution.id, defaults, now);
   const { outcomes, edits } = planRoster(resolvedRows, stored, options);
   const faultyOutcomes = [...validationErrors, ...errors].map(
@@ -83,9 +83,9 @@ export async function startRosterImport(
   await context.dependencies.fileStore.writeFile(rowsPath, content, 'application/json');
 
   const counts: Record<string, number | undefined> = countBy(preview.outcomes, (row) => row.status);
-  const newAdmins = rowsToImport.filter(({ role }) => role === 'admin');
+  const adminRows = rowsToImport.filter(({ role }) => role === 'admin');
   const adminText =
-    newAdmins.length > 0 ? `, including ${formatCount(newAdmins.length, 'admin')}` : '';
+    adminRows.length > 0 ? `, including ${formatCount(adminRows.length, 'admin')}` : '';
   context.recordAudit(
     'people',
     `Imported ${input.file.fileName}: ${counts.new ?? 0} new and ${counts.changed ?? 0} changed${adminText}.`,

@@ -53,14 +53,17 @@ function requestInvitation(edit: MembershipEdit): MembershipEdit {
   return { ...edit, next: { ...edit.next, invitationStatus: 'pending' } };
 }
 
-/** Plans the rows again against the stored members, so a repeat changes nothing. Returns the number of faulty rows. */
+/**
+ * Plans the rows again against the stored members, so that a repeat changes nothing. Returns the
+ * number of faulty rows.
+ */
 function importRows(
   { dependencies, institution }: JobContext,
   { defaults, sendsInvitations }: RosterImportInput,
   rows: ResolvedRosterRow[],
 ): Promise<number> {
   return getFirestore().runTransaction(async (transaction) => {
-    const stored = await readRosterMatches(institution.id, rows, (query) => transaction.get(query));
+    const stored = await readRosterMatches(transaction, institution.id, rows);
     const options = createPlanOptions(institution.id, defaults, dependencies.getNow());
     const { outcomes, edits } = planRoster(rows, stored, options);
     for (const programmeId of uniq(compact(edits.map(({ next }) => next.programmeId)))) {

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import type { Option } from '../../components/Chip';
 import { Dropdown } from '../../components/DropdownPill';
+import { ProgrammeFilter } from '../../components/ProgrammeFilter';
 import { Row } from '../../components/Stack';
 import { useCohorts } from '../../hooks/useCohorts';
-import { useProgrammes } from '../../hooks/useProgrammes';
 import type { DirectoryFilter, DirectoryView } from '../../services/memberships';
 
 const VIEW_OPTIONS: Option<DirectoryView>[] = [
@@ -21,7 +21,6 @@ interface DirectoryFiltersProps {
 }
 
 function StudentFilters({ filter, onChange }: DirectoryFiltersProps): ReactElement {
-  const { data: programmes = [] } = useProgrammes();
   const { data: cohorts = [] } = useCohorts(filter.programmeId ?? null);
   const baseFilter = pick(filter, ['roles', 'view']);
   const cohort = cohorts.find(
@@ -35,18 +34,8 @@ function StudentFilters({ filter, onChange }: DirectoryFiltersProps): ReactEleme
 
   return (
     <>
-      <Dropdown<string | null>
-        title="Programme"
-        tone={filter.programmeId ? 'primary' : 'neutral'}
-        options={[
-          { value: null, label: 'All programmes' },
-          ...programmes.map(({ id, code, name }) => ({
-            value: id,
-            label: code,
-            description: name,
-          })),
-        ]}
-        value={filter.programmeId ?? null}
+      <ProgrammeFilter
+        programmeId={filter.programmeId ?? null}
         onChange={(id) => onChange({ ...baseFilter, programmeId: id ?? undefined })}
       />
       {cohorts.length > 0 && (

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { OverflowMenu } from '../../components/OverflowMenu';
+import { IconButton } from '../../components/IconButton';
 import { useConfirm } from '../../components/OverlayProvider';
 import { PersonPicker } from '../../components/people/PersonPicker';
 import { PersonRow } from '../../components/people/PersonRow';
@@ -85,23 +85,13 @@ export function FamilyLinks({ person }: { person: Membership }): ReactElement {
                   key={relative.id}
                   person={relative}
                   {...(isStudent && { subtitle: relative.email })}
-                  trailing={
-                    <OverflowMenu
-                      label={`Options for ${relative.name}`}
-                      items={[
-                        {
-                          label: 'Open details',
-                          icon: 'person',
-                          onPress: () =>
-                            navigation.push('PersonDetail', { membershipId: relative.id }),
-                        },
-                        {
-                          label: 'Unlink',
-                          icon: 'unlink',
-                          isDestructive: true,
-                          onPress: () => void unlinkRelative(relative),
-                        },
-                      ]}
+                  onPress={() => navigation.push('PersonDetail', { membershipId: relative.id })}
+                  control={
+                    <IconButton
+                      icon="unlink"
+                      tone="neutral"
+                      label={`Unlink ${relative.name}`}
+                      onPress={() => void unlinkRelative(relative)}
                     />
                   }
                 >

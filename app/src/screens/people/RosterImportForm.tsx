@@ -44,9 +44,7 @@ function FileField({ form }: RosterImportFormProps): ReactElement {
           tone={fileName ? 'success' : 'primary'}
           title={fileName ? String(fileName) : 'Choose a file'}
           subtitle={
-            fileName
-              ? 'Tap to choose another'
-              : `CSV or Excel, up to ${MAX_ROSTER_ROW_COUNT} rows and 5 MB`
+            fileName ? 'Tap to choose another' : `CSV or Excel, up to ${MAX_ROSTER_ROW_COUNT} rows`
           }
           hasChevron
         />

@@ -1,10 +1,6 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import { formatLocation } from '@sopan/domain/people/resolveRoster';
-import {
-  ROSTER_ROW_STATUSES,
-  type RosterPreview,
-  type RosterRowStatus,
-} from '@sopan/domain/people/rosterTypes';
+import { type RosterPreview, type RosterRowStatus } from '@sopan/domain/people/rosterTypes';
 import { formatCount, formatList } from '@sopan/domain/text';
 import { compact, groupBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
@@ -12,7 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, HeroCard } from '../../components/Card';
-import { FilterChips } from '../../components/Chip';
+import { ChipGroup } from '../../components/Chip';
 import type { IconName } from '../../components/Icon';
 import { ListScreen } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
@@ -30,7 +26,7 @@ const STATUS_STYLES: Record<RosterRowStatus, { label: string; icon: IconName; to
   faulty: { label: 'Faulty', icon: 'alert-circle', tone: 'danger' },
 };
 
-/** The preview opens on the rows that most need a look. */
+/** The rows that most need a look come first. */
 const REVIEW_ORDER: RosterRowStatus[] = ['faulty', 'changed', 'new', 'unchanged'];
 
 interface RosterPreviewListProps {
@@ -102,8 +98,8 @@ export function RosterPreviewList({
               />
             </Card>
           )}
-          <FilterChips
-            options={ROSTER_ROW_STATUSES.map((value) => ({
+          <ChipGroup
+            options={REVIEW_ORDER.map((value) => ({
               value,
               label: `${STATUS_STYLES[value].label} ${countRows(value)}`,
             }))}
