@@ -197,10 +197,16 @@ describe('offline', () => {
   test('a course that was never opened takes marks after an offline restart', async () => {
     await writeCells(course, { [college.student.id]: { q1: 4 } });
     app = await renderApp(college.faculty);
-    await waitFor(() => expect(countCachedCourseReads()).toBeGreaterThanOrEqual(4));
+    // The course, its plan, roster, records and leave.
+    await waitFor(() => expect(countCachedCourseReads()).toBe(5));
     app.setOnline(false);
     app = await app.restart();
-    await navigateToGrid();
+    await app.openTab('Courses');
+    await pressButton(/Data Structures/);
+    fireEvent.press(await screen.findByRole('tab', { name: 'Assessments' }));
+    await pressButton(/^Midterm/);
+    await pressButton('Enter marks');
+    await screen.findByText('CS301 · 0 of 3 entered');
     pressKeys('6');
     expect(screen.getByLabelText('Aditi Rao, CS001, total 10')).toBeTruthy();
   });

@@ -10,6 +10,7 @@ import { useReadStore } from '../../hooks/useReadStore';
 import { useSession } from '../../hooks/useSession';
 import { useSyncQueue } from '../../hooks/useSyncQueue';
 import { describeCourse, describeCoursePlan, describeCourseRoster } from '../../services/courses';
+import { describeCourseLeave } from '../../services/leave';
 import { describeCourseRecords } from '../../services/studentRecords';
 import { listPendingRecords } from '../../store/syncQueueSelectors';
 
@@ -19,7 +20,8 @@ const MAX_CACHE_AGE_MS = 3 * 3_600_000;
 const CHECK_INTERVAL_MS = 10 * 60_000;
 
 function TermPrefetch({ termId }: { termId: string }): null {
-  const { institutionId } = useSession();
+  const { institutionId, isModuleEnabled } = useSession();
+  const hasLeave = isModuleEnabled('leave');
   const store = useReadStore();
   const { data: courses, cachedAt } = useFacultyCourses(termId);
   const isLive = useIsOnline() && cachedAt === null;
@@ -31,13 +33,14 @@ function TermPrefetch({ termId }: { termId: string }): null {
       describeCoursePlan,
       describeCourseRoster,
       describeCourseRecords,
+      ...(hasLeave ? [describeCourseLeave] : []),
     ];
     for (const { id } of courses ?? []) {
       for (const describe of describers) {
         void store.prefetch(describe(institutionId, id), MAX_CACHE_AGE_MS);
       }
     }
-  }, [store, institutionId, courses, isLive, checkedAt]);
+  }, [store, institutionId, courses, hasLeave, isLive, checkedAt]);
   return null;
 }
 
