@@ -16,6 +16,9 @@ import { createTextSchema, idSchema } from '../schemas';
 /** Null erases the stored mark. */
 export type ImportedMark = MarkValue | 'unchanged';
 
+/** About 3 MB of writes. A commit may hold 10 MiB in production, but only 4 MiB on the emulator. */
+export const MAX_CELLS_PER_IMPORT = 25_000;
+
 export const ROUNDING_MODES = ['nearest', 'up', 'none'] as const;
 
 export type RoundingMode = (typeof ROUNDING_MODES)[number];
@@ -25,7 +28,7 @@ function isImportedMark(value: unknown): value is ImportedMark {
   return value === null || value === 'absent' || value === 'unchanged';
 }
 
-/** One check per row instead of a schema per cell, because an import can hold 50,000 cells. */
+/** One check per row instead of a schema per cell, because an import can hold thousands of cells. */
 const importedMarksSchema = yup
   .mixed(
     (value): value is ImportedMark[] =>
@@ -53,25 +56,31 @@ export const marksTransferCommands = {
   }),
   /** `marks` follows `labels`. `newItems` and `eitherOrPairs` apply only to an empty assessment. */
   importMarks: defineCommand<{ changedCellCount: number; createdItemCount: number }>()({
-    schema: yup.object({
-      ...assessmentKey,
-      newItems: itemListSchema,
-      eitherOrPairs: yup
-        .array(yup.array(itemIndexesSchema).required().length(2))
-        .required()
-        .max(MAX_ITEMS_PER_ASSESSMENT),
-      labels: yup
-        .array(createTextSchema('A column has no label.', MAX_ITEM_LABEL_LENGTH))
-        .required()
-        .max(MAX_ITEMS_PER_ASSESSMENT, TOO_MANY_ITEMS_MESSAGE),
-      rows: yup
-        .array(yup.object({ studentId: idSchema, marks: importedMarksSchema }).required())
-        .required()
-        .max(
-          MAX_STUDENTS_PER_COURSE,
-          `A course can have at most ${MAX_STUDENTS_PER_COURSE} students.`,
-        ),
-    }),
+    schema: yup
+      .object({
+        ...assessmentKey,
+        newItems: itemListSchema,
+        eitherOrPairs: yup
+          .array(yup.array(itemIndexesSchema).required().length(2))
+          .required()
+          .max(MAX_ITEMS_PER_ASSESSMENT),
+        labels: yup
+          .array(createTextSchema('A column has no label.', MAX_ITEM_LABEL_LENGTH))
+          .required()
+          .max(MAX_ITEMS_PER_ASSESSMENT, TOO_MANY_ITEMS_MESSAGE),
+        rows: yup
+          .array(yup.object({ studentId: idSchema, marks: importedMarksSchema }).required())
+          .required()
+          .max(
+            MAX_STUDENTS_PER_COURSE,
+            `A course can have at most ${MAX_STUDENTS_PER_COURSE} students.`,
+          ),
+      })
+      .test(
+        'cell-count',
+        'Import this sheet in two parts.',
+        ({ labels, rows }) => (labels?.length ?? 0) * (rows?.length ?? 0) <= MAX_CELLS_PER_IMPORT,
+      ),
     roles: ['faculty'],
   }),
   exportMarksSheet: defineCommand<FileLink>()({

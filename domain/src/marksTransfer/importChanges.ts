@@ -1,10 +1,10 @@
-import { sortBy } from 'es-toolkit';
+import { chunk, sortBy } from 'es-toolkit';
 
 import { getEnrolledStudents } from '../courses/roster';
 import type { CourseRoster, Enrolment } from '../courses/types';
 import { normalizeRollNumber } from '../files/rollNumbers';
 import type { MarkValue, StudentRecord } from '../records/types';
-import type { ImportedMark } from './commands';
+import { type ImportedMark, MAX_CELLS_PER_IMPORT } from './commands';
 import type { ImportColumn } from './importColumns';
 import { createValidationError, type MarkRows } from './readMarkRows';
 import type { ValidationError } from './types';
@@ -97,4 +97,12 @@ export function findImportChanges(
     missingStudents: enrolledStudents.filter((student) => !matchedStudents.has(student)),
     validationErrors: sortBy(validationErrors, ['row']),
   };
+}
+
+/** The `rows` of each `importMarks` command: one, or two for a sheet near both limits. */
+export function splitImportRows({
+  labels,
+  rows,
+}: Pick<ImportChanges, 'labels' | 'rows'>): ImportChanges['rows'][] {
+  return rows.length === 0 ? [[]] : chunk(rows, Math.floor(MAX_CELLS_PER_IMPORT / labels.length));
 }

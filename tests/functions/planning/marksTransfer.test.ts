@@ -5,6 +5,7 @@ import {
   MAX_STUDENTS_PER_COURSE,
 } from '@sopan/domain/courses/types';
 import { EXPORT_FORMATS, MAX_FILE_SIZE_BYTES } from '@sopan/domain/files/types';
+import { splitImportRows } from '@sopan/domain/marksTransfer/importChanges';
 import { buildImportPreview } from '@sopan/domain/marksTransfer/importPreview';
 import { recomputeRequestCollection, studentRecordCollection } from '@sopan/domain/records/types';
 import { range } from 'es-toolkit';
@@ -179,13 +180,14 @@ describe('importing', () => {
       ['USN', ...items.map(({ label }) => label)],
       ...enrolments.map(({ rollNumber }) => [rollNumber, ...items.map(() => 7.25)]),
     ];
-    const { labels, rows } = await previewFile(course, 'marks.csv', Buffer.from(lines.join('\n')));
-    const result = await runCommand(
-      college.faculty,
-      'importMarks',
-      buildImport(course, { labels, rows }),
-    );
-    expect(result.changedCellCount).toBe(50_000);
+    const preview = await previewFile(course, 'marks.csv', Buffer.from(lines.join('\n')));
+    let changedCellCount = 0;
+    for (const rows of splitImportRows(preview)) {
+      const input = buildImport(course, { labels: preview.labels, rows });
+      changedCellCount += (await runCommand(college.faculty, 'importMarks', input))
+        .changedCellCount;
+    }
+    expect(changedCellCount).toBe(50_000);
   });
 });
 

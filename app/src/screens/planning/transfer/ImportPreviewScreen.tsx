@@ -1,8 +1,9 @@
 import type { Worksheet } from '@sopan/domain/files/types';
+import { splitImportRows } from '@sopan/domain/marksTransfer/importChanges';
 import { listDraftGaps } from '@sopan/domain/marksTransfer/importPreview';
 import { itemListSchema } from '@sopan/domain/planning/schemas';
 import { formatCount } from '@sopan/domain/text';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { Button, type ButtonProps } from '../../../components/Button';
@@ -50,10 +51,14 @@ export function ImportPreviewScreen({
   const [tab, setTab] = useState<PreviewTab>('columns');
   const [openColumnIndex, setOpenColumnIndex] = useState<number | null>(null);
   const [newCoCode, setNewCoCode] = useState<string | null>(null);
-  const isImported = useRef(false);
-  useDiscardGuard(() => editor.hasCorrections && !isImported.current);
+  const [isImported, setIsImported] = useState(false);
+  useDiscardGuard(() => editor.hasCorrections && !isImported);
+  // An effect, so that the discard guard has been released before the screen closes.
+  useEffect(() => {
+    if (isImported) navigation.goBack();
+  }, [isImported, navigation]);
 
-  const { columns, changes, validationErrors, drafts, labels, rows, problem } = editor.preview;
+  const { columns, changes, validationErrors, drafts, labels, problem } = editor.preview;
   const openColumn = columns.find(({ detected }) => detected.columnIndex === openColumnIndex);
   const incompleteColumns = columns.filter(
     ({ item }) => item && drafts.length > 0 && listDraftGaps(item, drafts).length > 0,
@@ -70,18 +75,21 @@ export function ImportPreviewScreen({
 
   async function importMarks(): Promise<void> {
     if (validationErrors.length > 0 && !(await confirmSkippingErrors())) return setTab('problems');
-    const outcome = await execute({
-      courseId: course.id,
-      assessmentId: assessment.id,
-      newItems: itemListSchema.cast(drafts),
-      eitherOrPairs: editor.acceptedPairs,
-      labels,
-      rows,
-    });
-    if (!outcome.isOk) return;
-    isImported.current = true;
-    showToast(`${formatCount(outcome.result.changedCellCount, 'mark')} imported`);
-    navigation.goBack();
+    let changedCellCount = 0;
+    for (const rows of splitImportRows(editor.preview)) {
+      const outcome = await execute({
+        courseId: course.id,
+        assessmentId: assessment.id,
+        newItems: itemListSchema.cast(drafts),
+        eitherOrPairs: editor.acceptedPairs,
+        labels,
+        rows,
+      });
+      if (!outcome.isOk) return;
+      changedCellCount += outcome.result.changedCellCount;
+    }
+    showToast(`${formatCount(changedCellCount, 'mark')} imported`);
+    setIsImported(true);
   }
 
   function getMainAction(): ButtonProps {

@@ -1,0 +1,198 @@
+import { buildLinkPath } from '@sopan/domain/links';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { type College, createCollege } from '../support/college';
+import { buildAssessment, buildOutcome, createCourse, writeCells } from '../support/courses';
+import { readMarks, readPlan } from '../support/planning';
+import { fillField, pressButton, renderApp } from '../support/renderApp';
+
+const EMPTY_ASSESSMENT = buildAssessment({ id: 'midterm', items: [] });
+
+let college: College;
+
+beforeEach(async () => {
+  college = await createCollege();
+});
+
+async function openTab(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+async function toggleCheckbox(name: RegExp) {
+  fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+describe('planning a course', () => {
+  test('adds an outcome from the Courses tab and maps it', async () => {
+    const course = await createCourse(college, { outcomes: [], assessments: [] });
+    const app = await renderApp(college.faculty);
+    await app.openTab('Courses');
+    await pressButton(/Data Structures/);
+    await pressButton('Add an outcome');
+    await fillField('Students will be able to', 'Compare algorithms');
+    await pressButton('Save outcome');
+    await pressButton('CO1 to PO2: not mapped');
+    await pressButton('CO1 to PO2: 1, slight');
+    await pressButton('Save mapping');
+    await screen.findByText('Mapping saved');
+    expect((await readPlan(course)).outcomes).toMatchObject([
+      { code: 'CO1', statement: 'Compare algorithms', strengthByPoId: { po2: 2 } },
+    ]);
+  });
+
+  test('adds an assessment within the weight left, then its questions and a choice', async () => {
+    const course = await createCourse(college);
+    const app = await renderApp(college.faculty);
+    await app.navigate('CourseDetail', { courseId: course.id, tab: 'assessments' });
+    await pressButton('Add an assessment');
+    await fillField('Name', 'Final');
+    await fillField('Weight in the final result', '75');
+    await screen.findByText('Course total 105% · 5% too much');
+    await fillField('Weight in the final result', '70');
+    await pressButton('Save assessment');
+
+    await pressButton('Add questions');
+    await fillField('Maximum marks', '5');
+    await pressButton('6 Create');
+    await pressButton('Sub-part');
+    await pressButton('Next question');
+    await fillField('Maximum marks', '10');
+    await pressButton('Save 3 questions');
+
+    await pressButton(/Add a choice/);
+    await toggleCheckbox(/Q1a \+ Q1b/);
+    await toggleCheckbox(/Q2/);
+    await pressButton('Save choice');
+    await screen.findByText('10 marks · weight 70%');
+    expect((await readPlan(course)).assessments[1]?.items).toMatchObject([
+      { label: 'Q1a', maxMarks: 5, bloomLevel: 6, coIds: ['co1'] },
+      { label: 'Q1b', maxMarks: 5, bloomLevel: 6 },
+      { label: 'Q2', maxMarks: 10, bloomLevel: 6 },
+    ]);
+  });
+
+  test('protects the marks of a question from a lower maximum and from deletion', async () => {
+    const course = await createCourse(college);
+    await writeCells(course, { [college.student.id]: { q1: 9 } });
+    const app = await renderApp(college.faculty);
+    await app.navigate('AssessmentDetail', { courseId: course.id, assessmentId: 'midterm' });
+    await pressButton(/^Q1/);
+    await fillField('Maximum marks', '5');
+    await pressButton('Save question');
+    await screen.findByText(/scored more than 5: Aditi Rao \(9\)/);
+    await pressButton('Delete question');
+    await screen.findByText(/The marks of 1 student are deleted with it/);
+    await pressButton('Delete');
+    await screen.findByText('1 question');
+    expect(await readMarks(course, college.student.id)).toEqual({});
+  });
+
+  test('locks with the blanks of a partly filled row as 0, until an admin reopens', async () => {
+    const course = await createCourse(college);
+    const params = { courseId: course.id, assessmentId: 'midterm' };
+    await writeCells(course, { [college.student.id]: { q1: 9 } });
+    const app = await renderApp(college.faculty);
+    await app.navigate('AssessmentDetail', params);
+    await pressButton(/When the marks are final/);
+    await screen.findByText('CS001 · blank in Q2');
+    await pressButton('Fill 1 blank with 0 and lock');
+    await screen.findByText('These marks are final. An admin can reopen them.');
+    expect(await readMarks(course, college.student.id)).toEqual({ q1: 9, q2: 0 });
+    await app.close();
+
+    await (await renderApp(college.admin)).navigate('AssessmentDetail', params);
+    await pressButton('Reopen');
+    await fillField('Reason', 'Revaluation');
+    await pressButton('Reopen marks');
+    await screen.findByText('Midterm reopened');
+  });
+
+  test('flags the gaps of a plan and copies it to another course', async () => {
+    const source = await createCourse(college, {
+      outcomes: [buildOutcome('co1'), buildOutcome('co2')],
+    });
+    const target = await createCourse(college, {
+      title: 'Algorithms',
+      outcomes: [],
+      assessments: [],
+    });
+    const app = await renderApp(college.faculty);
+    await app.navigate('CoursePlan', { courseId: source.id });
+    await screen.findByText('CO2 has no question');
+    await screen.findByLabelText('CO1: 20 marks');
+    await app.navigate('CopyPlan', { courseId: source.id });
+    await toggleCheckbox(/Algorithms/);
+    await pressButton('Copy plan');
+    await screen.findByText('Copied to Algorithms');
+    expect((await readPlan(target)).outcomes).toHaveLength(2);
+  });
+
+  test('shows a student their own course instead of the class', async () => {
+    const course = await createCourse(college);
+    await writeCells(course, { [college.student.id]: { q1: 9, q2: 7 } });
+    const app = await renderApp(college.student);
+    await app.openTab('Courses');
+    await screen.findByText('80% of marks so far');
+    app.openLink(buildLinkPath('CourseDetail', { courseId: course.id }));
+    expect(screen.queryByRole('tab', { name: 'Students' })).toBeNull();
+  });
+});
+
+describe('importing marks', () => {
+  test('previews changes and problems, and keeps a mark that is blank in the sheet', async () => {
+    const course = await createCourse(college);
+    const secondStudentId = college.students[1]!.id;
+    await writeCells(course, { [college.student.id]: { q1: 2, q2: 3 } });
+    const app = await renderApp(college.faculty);
+    await app.navigate('MarksImport', { courseId: course.id, assessmentId: 'midterm' });
+    app.queueFile('marks.csv', 'USN,Q1,Essay\nCS001,7,\nCS002,FF,4');
+    await pressButton('Choose a file');
+    await pressButton(/Not matched to a question/);
+    await toggleCheckbox(/Marks for Q2/);
+    await screen.findByText('Erase 1 saved mark');
+    await openTab('Changes (2)');
+    await screen.findByText('2 → 7');
+    await openTab('Problems (1)');
+    await screen.findByText('Row 3, column B');
+    expect(await readMarks(course, secondStudentId)).toEqual({});
+
+    await pressButton('Import 2 marks');
+    await pressButton('Import the rest');
+    await screen.findByText('2 marks imported');
+    expect(await readMarks(course, college.student.id)).toEqual({ q1: 7, q2: 3 });
+    expect(await readMarks(course, secondStudentId)).toEqual({ q2: 4 });
+  });
+
+  test('creates the questions from the sheet and asks for what it lacks', async () => {
+    const course = await createCourse(college, { assessments: [EMPTY_ASSESSMENT] });
+    const app = await renderApp(college.faculty);
+    await app.navigate('MarksImport', { courseId: course.id, assessmentId: 'midterm' });
+    app.queueFile('marks.csv', 'USN,Q1,Q2\nMax,5,8\nCO,CO1,CO2\nCS001,4,6');
+    await pressButton('Choose a file');
+    await pressButton('Add CO2');
+    await fillField('Students will be able to', 'Build trees');
+    await pressButton('Save outcome');
+    await screen.findByText('New question · 8 marks · CO2');
+    await pressButton('Complete 2 questions');
+    await pressButton('3 Apply');
+    fireEvent(screen.getByLabelText('Use for the other questions'), 'valueChange', true);
+    await pressButton('Done');
+    await pressButton('Import 2 marks');
+    await screen.findByText('2 marks imported');
+    const { assessments, outcomes } = await readPlan(course);
+    expect(assessments[0]?.items).toMatchObject([
+      { label: 'Q1', maxMarks: 5, coIds: ['co1'], bloomLevel: 3 },
+      { label: 'Q2', maxMarks: 8, coIds: [outcomes[1]?.id], bloomLevel: 3 },
+    ]);
+  });
+
+  test('shares the exported sheet', async () => {
+    const course = await createCourse(college);
+    const app = await renderApp(college.faculty);
+    await app.navigate('MarksExport', { courseId: course.id, assessmentId: 'midterm' });
+    await pressButton('Export and share');
+    await waitFor(() =>
+      expect(app.device.sharedFiles).toMatchObject([{ fileName: 'CS301-Midterm-marks.xlsx' }]),
+    );
+  });
+});
