@@ -1,4 +1,4 @@
-      // feedbackResponses and feedbackCounters have no rule, so no client can read them.
+      // feedbackResponses and feedbackPublications have no rule, so no client can read them.
 
       match /feedbackForms/{kind} {
         allow get: if isMember();

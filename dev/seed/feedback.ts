@@ -2,6 +2,7 @@ import { DEFAULT_FORM_ITEMS } from '@sopan/domain/feedback/defaultForms';
 import { MAX_RATING } from '@sopan/domain/feedback/types';
 import { termCollection } from '@sopan/domain/institution/types';
 import { getReference } from '@sopan/functions/database';
+import { publishFeedback } from '@sopan/functions/feedback/publishFeedback';
 import { clamp } from 'es-toolkit';
 
 import type { CourseFixture } from '../fixtures/courses';
@@ -69,6 +70,8 @@ async function seedResponses(
       comment: getCyclicItem(COMMENTS, index),
     });
   }
+  // Later steps read the results, so the trigger is not waited for.
+  await publishFeedback(college.institution.id, course.id);
 }
 
 async function seedSkillRatings({ college, runCommand, random }: SeedContext): Promise<void> {

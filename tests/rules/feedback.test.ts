@@ -55,7 +55,7 @@ beforeAll(async () => {
 });
 
 describe.each(ROLES)('the %s', (role) => {
-  test.each(['feedbackResponses', 'feedbackCounters', 'commandResults'])(
+  test.each(['feedbackResponses', 'feedbackPublications', 'commandResults'])(
     'cannot get, list or count %s',
     async (collectionName) => {
       const database = getDatabaseAs(college[role]);
@@ -70,7 +70,7 @@ describe.each(ROLES)('the %s', (role) => {
   test('can read a form', () => assertSucceeds(getAs(college[role], 'feedbackForms/course')));
 
   test('cannot write any feedback document', async () => {
-    const suffixes = ['Forms', 'Responses', 'Counters', 'Reports', 'Comments'];
+    const suffixes = ['Forms', 'Responses', 'Publications', 'Reports', 'Comments'];
     for (const name of [...suffixes.map((suffix) => `feedback${suffix}`), 'skillRatings']) {
       await assertFails(
         setDoc(doc(getDatabaseAs(college[role]), getPath(`${name}/${course.id}`)), {}),

@@ -1,5 +1,6 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import { DEFAULT_FORM_ITEMS } from '@sopan/domain/feedback/defaultForms';
+import { publishFeedback } from '@sopan/functions/feedback/publishFeedback';
 
 import type { Member } from './college';
 import type { CourseFixture } from './courses';
@@ -22,10 +23,11 @@ export function buildFeedbackInput(
   };
 }
 
-/** Submits `input` as each student in turn. */
+/** Submits `input` as each student in turn, and publishes without waiting for the trigger. */
 export async function submitFeedbackAs(students: Member[], input: FeedbackInput): Promise<void> {
   const dependencies = createTestDependencies();
   for (const student of students) {
     await dispatchCommandAs(dependencies, student, 'submitCourseFeedback', input);
   }
+  if (students[0]) await publishFeedback(students[0].institutionId, input.courseId);
 }

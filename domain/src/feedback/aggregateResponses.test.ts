@@ -4,9 +4,8 @@ import fc from 'fast-check';
 import { aggregateResponses, type FeedbackResponse } from './aggregateResponses';
 
 function buildResponses(fieldsList: Partial<FeedbackResponse>[]): FeedbackResponse[] {
-  return fieldsList.map((fields, index) => ({
+  return fieldsList.map((fields) => ({
     courseId: 'course',
-    batchIndex: Math.floor(index / 5),
     items: [],
     confidences: [],
     comment: '',
@@ -33,7 +32,7 @@ test('covers only the first 5 of 9 responses', () => {
   const ratings = [5, 4, 4, 3, 5, 1, 1, 1, 1];
   const responses = buildResponses(ratings.map((rating) => buildAnswer(rating)));
 
-  expect(aggregateResponses(responses.reverse())).toMatchObject({
+  expect(aggregateResponses(responses)).toMatchObject({
     responseCount: 5,
     items: [{ id: 'pace', average: 4.2, ratingCount: 5 }],
     confidenceByCoId: { pace: { average: 4.2, ratingCount: 5 } },

@@ -1,4 +1,4 @@
-import { compact, groupBy, mapValues, meanBy, pickBy, sortBy, uniqBy } from 'es-toolkit';
+import { compact, groupBy, mapValues, meanBy, pickBy, uniqBy } from 'es-toolkit';
 
 import type { Answer } from './commands';
 import {
@@ -11,8 +11,6 @@ import {
 /** Holds no respondent and no time. It repeats the wording that the student saw. */
 export interface FeedbackResponse {
   courseId: string;
-  /** 0 for the course's first five responses, 1 for the next five, and so on. */
-  batchIndex: number;
   items: RatedItem[];
   confidences: Answer[];
   comment: string;
@@ -45,11 +43,11 @@ function averageAnswers(answers: Answer[]): Record<string, RatingAverage> {
 }
 
 /**
- * Every figure covers a multiple of `PUBLICATION_BATCH_SIZE` answers and includes all that it
- * covered before. Responses with one `batchIndex` must be passed in the same order on each call.
+ * `responses` are oldest first, so that every figure covers all that it covered before, and a
+ * multiple of `PUBLICATION_BATCH_SIZE` answers.
  */
 export function aggregateResponses(responses: FeedbackResponse[]): FeedbackAggregate {
-  const publishedResponses = takeFullBatches(sortBy(responses, ['batchIndex']));
+  const publishedResponses = takeFullBatches(responses);
   const ratedItems = publishedResponses.flatMap(({ items }) => items);
   const averageByItemId = averageAnswers(ratedItems);
   return {

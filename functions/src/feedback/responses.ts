@@ -3,19 +3,9 @@ import { defineInstitutionCollection, type DocumentPath } from '@sopan/domain/pa
 
 import type { CommandContext } from '../commands/types';
 import { getKeyedHash } from '../hashing';
-import type { FindingStates } from '../recommendations/writeFindings';
-
-interface FeedbackCounter {
-  responseCount: number;
-  findingStates: FindingStates;
-}
 
 export const feedbackResponseCollection =
   defineInstitutionCollection<FeedbackResponse>('feedbackResponses');
-
-/** Keyed by course id. Closed to clients: a live count would show when each student responds. */
-export const feedbackCounterCollection =
-  defineInstitutionCollection<FeedbackCounter>('feedbackCounters');
 
 /** The hash covers the course, so one student's responses cannot be matched with each other. */
 export function getOwnResponsePath(

@@ -1,34 +1,29 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import {
-  type Course,
   courseCollection,
   coursePlanCollection,
   courseRosterCollection,
 } from '@sopan/domain/courses/types';
 import { RefusalError } from '@sopan/domain/errors';
 import type { FeedbackResponse } from '@sopan/domain/feedback/aggregateResponses';
-import { findImprovementAreas } from '@sopan/domain/feedback/improvementAreas';
-import { PUBLICATION_BATCH_SIZE } from '@sopan/domain/feedback/types';
 import { isCourseOpen } from '@sopan/domain/institution/terms';
-import { type Term, termCollection } from '@sopan/domain/institution/types';
+import { termCollection } from '@sopan/domain/institution/types';
 import { xor } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createAccessError } from '../commands/authorizeCaller';
 import type { CommandContext } from '../commands/types';
 import { getReference, readDocument, requireDocument } from '../database';
-import { writeFindings } from '../recommendations/writeFindings';
 import { buildRatedItems, createChangedFormError, readFormItems } from './formItems';
-import { publishFeedback } from './publishFeedback';
-import { feedbackCounterCollection, getOwnResponsePath } from './responses';
+import { getOwnResponsePath } from './responses';
 
 type Input = CommandInput<'submitCourseFeedback'>;
 
-/** Reads outside the transaction, so that a class responding together locks only the counter. */
-async function requireRatableCourse(
+/** Reads outside the transaction, so that a class responding together shares no lock. */
+async function checkCourseIsRatable(
   { institution, actor, today }: CommandContext,
   courseId: string,
-): Promise<{ course: Course; term: Term }> {
+): Promise<void> {
   const database = getFirestore();
   const [course, roster] = await Promise.all([
     requireDocument(database, courseCollection.getDocumentPath(institution.id, courseId), 'course'),
@@ -44,13 +39,12 @@ async function requireRatableCourse(
       userMessage: `Feedback for ${term.name} is not open.`,
     });
   }
-  return { course, term };
 }
 
-async function buildAnswers(
+async function buildResponse(
   institutionId: string,
   { courseId, ratings, confidences, comment }: Input,
-): Promise<Omit<FeedbackResponse, 'batchIndex'>> {
+): Promise<FeedbackResponse> {
   const planPath = coursePlanCollection.getDocumentPath(institutionId, courseId);
   const [formItems, plan] = await Promise.all([
     readFormItems(institutionId, 'course'),
@@ -68,30 +62,15 @@ async function buildAnswers(
 /** Writes no audit entry, job, notification or stored result: each would name the student. */
 export async function submitCourseFeedback(context: CommandContext, input: Input): Promise<null> {
   const { transaction, institution } = context;
-  const { course, term } = await requireRatableCourse(context, input.courseId);
-  const answers = await buildAnswers(institution.id, input);
-
-  const responsePath = getOwnResponsePath(context, course.id);
-  if (await readDocument(transaction, responsePath)) {
-    throw new RefusalError('failed-precondition', `courseId=${course.id} is already rated`, {
+  const { courseId } = input;
+  await checkCourseIsRatable(context, courseId);
+  const response = await buildResponse(institution.id, input);
+  const path = getOwnResponsePath(context, courseId);
+  if (await readDocument(transaction, path)) {
+    throw new RefusalError('failed-precondition', `courseId=${courseId} is already rated`, {
       userMessage: 'You have already rated this course.',
     });
   }
-  const counterPath = feedbackCounterCollection.getDocumentPath(institution.id, course.id);
-  const counter = await readDocument(transaction, counterPath);
-  const previousCount = counter?.responseCount ?? 0;
-  const response = { ...answers, batchIndex: Math.floor(previousCount / PUBLICATION_BATCH_SIZE) };
-  const responseCount = previousCount + 1;
-
-  const responseReference = getReference(responsePath);
-  let findingStates = counter?.findingStates ?? {};
-  if (responseCount % PUBLICATION_BATCH_SIZE === 0) {
-    const newResponse = { id: responseReference.id, response };
-    const report = await publishFeedback(context, { course, term }, newResponse);
-    const source = { institutionId: institution.id, termId: term.id, sourceId: course.id };
-    findingStates = writeFindings(transaction, source, findImprovementAreas(report), findingStates);
-  }
-  transaction.create(responseReference, response);
-  transaction.set(getReference(counterPath), { responseCount, findingStates });
+  transaction.create(getReference(path), response);
   return null;
 }

@@ -1,8 +1,7 @@
 import type { Device } from '@sopan/domain/notifications/types';
-import { chunk, uniq } from 'es-toolkit';
 import { getFirestore, type Query } from 'firebase-admin/firestore';
 
-import { MAX_IN_FILTER_SIZE } from '../firestoreLimits';
+import { queryByValues } from '../queryByValues';
 
 function queryAllDevices(): Query<Device> {
   const devices: Query = getFirestore().collectionGroup('devices');
@@ -11,14 +10,8 @@ function queryAllDevices(): Query<Device> {
 
 /** Costs one read per device found, or one per 30 users who have none. */
 export async function readEnabledDevices(userIds: string[]): Promise<Device[]> {
-  const snapshots = await Promise.all(
-    chunk(uniq(userIds), MAX_IN_FILTER_SIZE).map((ids) =>
-      queryAllDevices().where('userId', 'in', ids).get(),
-    ),
-  );
-  return snapshots
-    .flatMap(({ docs }) => docs.map((document) => document.data()))
-    .filter(({ isEnabled }) => isEnabled);
+  const devices = await queryByValues(null, queryAllDevices(), 'userId', userIds);
+  return devices.filter(({ isEnabled }) => isEnabled);
 }
 
 /**

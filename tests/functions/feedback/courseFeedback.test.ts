@@ -9,7 +9,7 @@ import { getRecommendationId, recommendationCollection } from '@sopan/domain/rec
 import { type College, createCollege, createTerm } from '../../support/college';
 import { getRefusal, runCommand } from '../../support/commands';
 import { buildEnrolment, type CourseFixture, createCourse } from '../../support/courses';
-import { readStoredDocument } from '../../support/database';
+import { readStoredDocument, waitForDocument } from '../../support/database';
 import { buildFeedbackInput, submitFeedbackAs } from '../../support/feedback';
 
 let college: College;
@@ -20,6 +20,11 @@ beforeAll(async () => {
 
 function readReport({ institutionId, id }: CourseFixture) {
   return readStoredDocument(feedbackReportCollection.getDocumentPath(institutionId, id));
+}
+
+function waitForReport({ institutionId, id }: CourseFixture, expectedCount: number) {
+  const path = feedbackReportCollection.getDocumentPath(institutionId, id);
+  return waitForDocument(path, ({ responseCount }) => responseCount === expectedCount);
 }
 
 function getSubmissionRefusal(input: ReturnType<typeof buildFeedbackInput>) {
@@ -35,8 +40,7 @@ describe('publication', () => {
     const input = buildFeedbackInput(course, { clarity: 5, co1: 2 });
     await runCommand(college.student, 'submitCourseFeedback', input);
 
-    expect(await readReport(course)).toMatchObject({
-      responseCount: 5,
+    expect(await waitForReport(course, 5)).toMatchObject({
       items: expect.arrayContaining([expect.objectContaining({ id: 'clarity', average: 4.2 })]),
       confidenceByCoId: { co1: { average: 3.6, ratingCount: 5 } },
     });
@@ -55,13 +59,9 @@ describe('publication', () => {
     const course = await createCourse(college);
     const input = buildFeedbackInput(course);
 
-    await Promise.all(
-      college.students
-        .slice(0, 5)
-        .map((student) => runCommand(student, 'submitCourseFeedback', input)),
-    );
+    await Promise.all(college.students.map((student) => submitFeedbackAs([student], input)));
 
-    expect(await readReport(course)).toMatchObject({ responseCount: 5 });
+    expect(await readReport(course)).toMatchObject({ responseCount: 10 });
   });
 
   test('fires the improvement-area rule below 3.0 and ends it on recovery', async () => {
