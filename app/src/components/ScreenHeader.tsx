@@ -9,6 +9,9 @@ import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
+/** A longer title, such as a college's name, is set smaller so that two lines fit. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 22;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -53,7 +56,8 @@ export function ScreenHeader({
           <Text
             role="heading"
             variant={hasBackButton || leading ? 'section' : 'title'}
-            numberOfLines={subtitle || isSingleWord ? 1 : 2}
+            numberOfLines={isSingleWord ? 1 : 2}
+            style={title.length > MAX_FULL_SIZE_TITLE_LENGTH && subtitle ? styles.longTitle : null}
           >
             {title}
           </Text>
@@ -64,7 +68,7 @@ export function ScreenHeader({
           ) : null}
         </Stack>
         {actions ? (
-          <Row gap={0} style={styles.actions}>
+          <Row gap={spacing.xs} style={styles.actions}>
             {actions}
           </Row>
         ) : null}
@@ -87,6 +91,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   withBack: { paddingLeft: spacing.xs },
+  longTitle: { fontSize: 16, lineHeight: 20 },
   wholeTitle: { flexGrow: 1, maxWidth: '65%' },
   actions: { flexShrink: 1, maxWidth: '55%', paddingLeft: spacing.xs },
   toolbar: { paddingHorizontal: spacing.lg },

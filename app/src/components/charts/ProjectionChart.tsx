@@ -6,7 +6,8 @@ import { useColors } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
 import { useChartWidth } from './useChartWidth';
 
-const MARGIN = { top: 22, bottom: 8, horizontal: 22 };
+const LABEL_GAP = 4;
+const MARGIN = { top: 22, bottom: 20, horizontal: 22 };
 const AXIS_HEIGHT = 18;
 const MAX_LABEL_WIDTH = 84;
 const MIN_LABEL_WIDTH = 44;
@@ -117,7 +118,12 @@ export function ProjectionChart({
           allowFontScaling: false,
         } as const;
         const isProjection = projection && index === lastIndex;
-        const top = getY(isProjection ? projection.high : value) - MARGIN.top;
+        const neighbors = [allPoints[index - 1], allPoints[index + 1]];
+        // Above a dip, the label would cross the line.
+        const isDip = !isProjection && neighbors.every((point) => !point || point.value >= value);
+        const top = isDip
+          ? getY(value) + LABEL_GAP
+          : getY(isProjection ? projection.high : value) - MARGIN.top;
         return (
           <View
             key={index}

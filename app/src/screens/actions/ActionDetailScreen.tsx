@@ -18,7 +18,6 @@ import { useDocument } from '../../hooks/useRead';
 import { useSession } from '../../hooks/useSession';
 import { type RouteProps, useAppNavigation } from '../../navigation/types';
 import { describeAction } from '../../services/actions';
-import { spacing } from '../../theme/tokens';
 import { ActionBadges } from './ActionBadges';
 import { CommentComposer } from './CommentComposer';
 import { CommentThread } from './CommentThread';
@@ -29,7 +28,7 @@ import { SUBJECT_APPEARANCES } from './subjectAppearance';
 function ActionSummary({ action }: { action: Action }): ReactElement {
   const { icon, audience } = SUBJECT_APPEARANCES[action.subject.kind];
   return (
-    <Card gap={spacing.sm}>
+    <Card>
       <Text variant="section" role="heading">
         {action.title}
       </Text>

@@ -7,7 +7,7 @@ import { useSubmitForm } from '../../components/form/useSubmitForm';
 import { PendingState } from '../../components/ReadStates';
 import { Screen } from '../../components/Screen';
 import { useExecuteCommand } from '../../hooks/useCommand';
-import { useCommandQuery } from '../../hooks/useCommandQuery';
+import { useCommandResult } from '../../hooks/useCommandResult';
 import { useDocument } from '../../hooks/useRead';
 import { useSession } from '../../hooks/useSession';
 import { type RouteProps, useAppNavigation } from '../../navigation/types';
@@ -18,7 +18,7 @@ function ActionEditForm({ action }: { action: Action }): ReactElement {
   const { id: actionId, subject, title, description, dueDate, owner } = action;
   const navigation = useAppNavigation();
   const updateAction = useExecuteCommand('updateAction');
-  const draft = useCommandQuery('getActionDraft', { subject, actionId });
+  const draft = useCommandResult('getActionDraft', { subject, actionId });
   const form = useSubmitForm<ActionFields>({
     schema: actionFieldsSchema,
     defaultValues: { title, description, dueDate, ownerId: owner.id },

@@ -2,31 +2,25 @@ import type { ActionDraft, actionFieldsSchema } from '@sopan/domain/actions/comm
 import { type ReactElement, useEffect } from 'react';
 import type { InferType } from 'yup';
 
-import { Banner } from '../../components/Banner';
+import { CommandLoaded } from '../../components/CommandLoaded';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import type { SubmitForm } from '../../components/form/useSubmitForm';
-import { Skeleton } from '../../components/Skeleton';
-import type { CommandQuery } from '../../hooks/useCommandQuery';
+import type { CommandReadResult } from '../../hooks/useCommandResult';
 import { useSession } from '../../hooks/useSession';
 import { OwnerField } from './OwnerField';
-
-const OWNER_SKELETON_HEIGHT = 140;
 
 export type ActionFields = InferType<typeof actionFieldsSchema>;
 
 interface ActionFieldsetProps {
   form: SubmitForm<ActionFields>;
-  draft: CommandQuery<ActionDraft>;
+  draft: CommandReadResult<ActionDraft>;
 }
 
-export function ActionFieldset({
-  form,
-  draft: { outcome, retry },
-}: ActionFieldsetProps): ReactElement {
+export function ActionFieldset({ form, draft }: ActionFieldsetProps): ReactElement {
   const { today } = useSession();
   const { control, getValues, setValue } = form;
-  const suggestedOwnerId = outcome?.isOk ? outcome.result.ownerCandidates[0]?.id : undefined;
+  const suggestedOwnerId = draft.data?.ownerCandidates[0]?.id;
   useEffect(() => {
     if (suggestedOwnerId && !getValues('ownerId')) setValue('ownerId', suggestedOwnerId);
   }, [suggestedOwnerId, getValues, setValue]);
@@ -47,18 +41,9 @@ export function ActionFieldset({
         hint="Optional"
       />
       <DateField control={control} name="dueDate" label="Due date" minimumDate={today} />
-      {outcome === null && <Skeleton height={OWNER_SKELETON_HEIGHT} />}
-      {outcome?.isOk && (
-        <OwnerField control={control} candidates={outcome.result.ownerCandidates} />
-      )}
-      {outcome?.isOk === false && (
-        <Banner
-          tone="warning"
-          title="Owners didn't load"
-          message={outcome.failure.message}
-          action={{ label: 'Try again', onPress: retry }}
-        />
-      )}
+      <CommandLoaded result={draft} isCompact>
+        {({ ownerCandidates }) => <OwnerField control={control} candidates={ownerCandidates} />}
+      </CommandLoaded>
     </>
   );
 }

@@ -13,7 +13,7 @@ import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/OverlayProvider';
 import { Row } from '../../components/Stack';
 import { useExecuteCommand } from '../../hooks/useCommand';
-import { useCommandQuery } from '../../hooks/useCommandQuery';
+import { useCommandResult } from '../../hooks/useCommandResult';
 import { type Session, useSession } from '../../hooks/useSession';
 import type { RouteProps } from '../../navigation/types';
 import { type ActionFields, ActionFieldset } from './ActionFieldset';
@@ -41,7 +41,7 @@ export function ActionFormScreen({ route, navigation }: RouteProps<'ActionForm'>
   const createAction = useExecuteCommand('createAction');
   const [subject, setSubject] = useState(prefill.subject ?? getDefaultSubject(session));
   const [isChoosingSubject, setIsChoosingSubject] = useState(false);
-  const draft = useCommandQuery('getActionDraft', { subject, actionId: null });
+  const draft = useCommandResult('getActionDraft', { subject, actionId: null });
   const form = useSubmitForm<ActionFields, CommandResult<'createAction'>>({
     schema: actionFieldsSchema,
     defaultValues: {
@@ -58,9 +58,7 @@ export function ActionFormScreen({ route, navigation }: RouteProps<'ActionForm'>
   });
 
   const canChooseSubject = !prefill.subject && role !== 'student' && currentTerm !== null;
-  const { subjectLabel, figure } = draft.outcome?.isOk
-    ? draft.outcome.result
-    : { subjectLabel: null, figure: null };
+  const { subjectLabel, figure } = draft.data ?? { subjectLabel: null, figure: null };
   const { icon, audience } = SUBJECT_APPEARANCES[subject.kind];
 
   function changeSubject(nextSubject: ActionSubject): void {

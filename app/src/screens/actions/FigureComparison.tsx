@@ -9,7 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Spinner } from '../../components/Spinner';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useCommandQuery } from '../../hooks/useCommandQuery';
+import { useCommandResult } from '../../hooks/useCommandResult';
 import { spacing } from '../../theme/tokens';
 
 function Figure({ caption, figure }: { caption: string; figure: ActionFigure }): ReactElement {
@@ -41,15 +41,15 @@ interface FigureComparisonProps {
 }
 
 export function FigureComparison({ actionId, openingFigure }: FigureComparisonProps): ReactElement {
-  const { outcome, retry } = useCommandQuery('getActionFigure', { actionId });
-  const currentFigure = outcome?.isOk ? outcome.result : null;
+  const { status, data: currentFigure, retry } = useCommandResult('getActionFigure', { actionId });
   return (
     <Card>
       <Row wraps gap={spacing.md} justify="space-between">
         <Figure caption={`${openingFigure.label} when opened`} figure={openingFigure} />
         <Icon name="arrow-forward" size={18} tone="neutral" />
-        {outcome === null && <Spinner />}
-        {outcome?.isOk === false && (
+        {status === 'loading' && <Spinner />}
+        {status === 'offline' && <Text tone="neutral">Today’s needs a connection</Text>}
+        {status === 'error' && (
           <Button variant="link" icon="refresh" label="Load today’s" onPress={retry} />
         )}
         {currentFigure && (

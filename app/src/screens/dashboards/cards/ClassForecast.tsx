@@ -44,7 +44,7 @@ export function ClassForecast({
         </Text>
       </HeroCard>
       <DistributionCard
-        noun="projections"
+        noun="Projections"
         subtitle={
           spansCourses
             ? 'Students by the mean of their course projections'

@@ -30,7 +30,7 @@ export function ClassProfileCards({
   return (
     <>
       <DistributionCard
-        noun="marks"
+        noun="Marks"
         subtitle={`Marks distribution · ${formatCount(sum(summary.scoreDistribution), countedNoun)}`}
         counts={summary.scoreDistribution}
         onSelectBand={onSelectBand}

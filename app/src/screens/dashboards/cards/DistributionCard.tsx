@@ -11,7 +11,7 @@ export function describeBand(bandIndex: number): string {
 }
 
 interface DistributionCardProps {
-  /** Plural, for the title: "marks", "projections". */
+  /** Starts the title: "Marks", "Projections". */
   noun: string;
   subtitle: string;
   counts: number[];
@@ -24,12 +24,9 @@ export function DistributionCard({
   counts,
   onSelectBand,
 }: DistributionCardProps): ReactElement {
-  const commonestIndex = counts.indexOf(Math.max(...counts));
+  const peakIndex = counts.indexOf(Math.max(...counts));
   return (
-    <ChartCard
-      title={`The commonest ${noun} are ${describeBand(commonestIndex)}`}
-      subtitle={subtitle}
-    >
+    <ChartCard title={`${noun} peak at ${describeBand(peakIndex)}`} subtitle={subtitle}>
       <ColumnChart
         showsValues
         columns={DISTRIBUTION_BANDS.map(({ label, minPct }, index) => ({

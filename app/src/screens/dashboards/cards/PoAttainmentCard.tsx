@@ -55,7 +55,7 @@ export function PoAttainmentCard({
   return (
     <ChartCard
       title={describePoFinding(poResults)}
-      subtitle={`PO attainment out of ${MAX_LEVEL}, against target · ${PO_METHOD_LABELS[settings.poMethod]}`}
+      subtitle={`Out of ${MAX_LEVEL}, against target · ${PO_METHOD_LABELS[settings.poMethod]}`}
     >
       <TargetBars bars={bars} />
       {Object.entries(GAP_LABELS).map(([gapStatus, label]) => {

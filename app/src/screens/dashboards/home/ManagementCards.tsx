@@ -69,7 +69,7 @@ export function AtRiskCard(): ReactElement {
             tone="danger"
             value={hasForecast ? atRiskCount : '–'}
             title={AT_RISK_TITLE}
-            subtitle={hasForecast ? `Heading below ${AT_RISK_PCT}% in a course` : 'Not enough data'}
+            subtitle={hasForecast ? `Heading below ${AT_RISK_PCT}%` : 'Not enough data'}
             onPress={() =>
               navigation.navigate('Dashboard', { scope: { kind: 'institution' }, view: 'forecast' })
             }

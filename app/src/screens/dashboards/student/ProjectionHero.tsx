@@ -18,7 +18,7 @@ import { Metric } from '../../../components/Metric';
 import { Text } from '../../../components/Text';
 import { NoAssessmentsState } from '../cards/NoDataStates';
 
-const CHART_HEIGHT = 84;
+const CHART_HEIGHT = 92;
 
 export const STAGE_LABELS = {
   early: 'Early estimate',

@@ -99,7 +99,7 @@ function StudentSoFar({ studentId, termId, summary }: ViewProps): ReactElement {
       <StudentPoCard courses={summary.courses} thresholdPct={coThresholdPct} />
       {scoresPct.length > 0 && (
         <DistributionCard
-          noun="marks"
+          noun="Marks"
           subtitle={`Marks distribution · ${formatCount(scoresPct.length, 'assessment')}`}
           counts={getDistribution(scoresPct)}
         />
