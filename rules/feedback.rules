@@ -12,7 +12,7 @@
       match /feedbackComments/{courseId} {
         allow get: if isAdmin()
           && !isFacultyOf(courseId)
-          && (resource == null || !(getMembershipId('faculty') in resource.data.facultyIds));
+          && (resource == null || !(request.auth.uid in resource.data.facultyUserIds));
       }
 
       match /skillRatings/{ratingId} {

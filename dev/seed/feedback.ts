@@ -13,9 +13,8 @@ import type { SeedContext, SeedStep } from './types';
 const DEFAULT_RESPONSE_COUNT = 5;
 /** The lab is one short of its first results, which the `student` login can complete. */
 const RESPONSE_COUNT_BY_COURSE_ID: Record<string, number> = {
-  [SEED_IDS.course]: 15,
+  [SEED_IDS.course]: 10,
   [SEED_IDS.labCourse]: 4,
-  [SEED_IDS.pastCourse]: 10,
 };
 const MEAN_RATINGS_BY_COURSE_ID: Record<string, number[]> = {
   [SEED_IDS.course]: [4.7, 4.5, 2.6, 4.3, 4.1, 3.7],
@@ -24,7 +23,7 @@ const MEAN_RATINGS_BY_COURSE_ID: Record<string, number[]> = {
 const DEFAULT_MEAN_RATINGS = [4.3, 3.8, 4.5, 3.5, 4.1, 3.9, 3.3];
 const MEAN_CONFIDENCES = [4.3, 4, 2.9, 3.6, 3.8];
 const MEAN_SKILL_RATINGS = [4.2, 4.6, 2.6, 3.8, 3.1, 4];
-const SKILL_RATED_STUDENT_COUNT = 8;
+const SKILL_RATED_STUDENT_COUNT = 4;
 
 const COMMENTS = [
   'The worked examples on the board make hard topics easy to follow.',
@@ -75,11 +74,10 @@ async function seedResponses(
 }
 
 async function seedSkillRatings({ college, runCommand, random }: SeedContext): Promise<void> {
-  for (const courseId of [SEED_IDS.course, SEED_IDS.labCourse]) {
-    for (const { id: studentId } of college.students.slice(0, SKILL_RATED_STUDENT_COUNT)) {
-      const ratings = buildAnswers(random, DEFAULT_FORM_ITEMS.skills, MEAN_SKILL_RATINGS);
-      await runCommand(college.faculty, 'rateStudentSkills', { courseId, studentId, ratings });
-    }
+  const courseId = SEED_IDS.course;
+  for (const { id: studentId } of college.students.slice(0, SKILL_RATED_STUDENT_COUNT)) {
+    const ratings = buildAnswers(random, DEFAULT_FORM_ITEMS.skills, MEAN_SKILL_RATINGS);
+    await runCommand(college.faculty, 'rateStudentSkills', { courseId, studentId, ratings });
   }
 }
 
@@ -88,10 +86,11 @@ export const seedFeedback: SeedStep = async (context) => {
   const pastTermReference = getReference(
     termCollection.getDocumentPath(institution.id, pastTerm.id),
   );
+  const ratedCourses = courses.filter(({ programmeId }) => programmeId === SEED_IDS.programme);
   // A closed term takes no feedback.
   await pastTermReference.update({ status: 'open' });
   try {
-    await Promise.all(courses.map((course, index) => seedResponses(context, course, index)));
+    await Promise.all(ratedCourses.map((course, index) => seedResponses(context, course, index)));
   } finally {
     await pastTermReference.update({ status: pastTerm.status });
   }

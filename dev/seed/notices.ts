@@ -9,7 +9,7 @@ import type { Member } from '../fixtures/members';
 import { SEED_IDS } from './ids';
 import type { SeedStep } from './types';
 
-const ACKNOWLEDGING_STUDENT_COUNT = 45;
+const ACKNOWLEDGING_STUDENT_COUNT = 20;
 const MARKS_INTERVAL_MS = 47 * 60 * 60 * 1000;
 
 /** The seed enters a term's marks at once; this spreads their notifications over the past weeks. */

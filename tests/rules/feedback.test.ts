@@ -133,6 +133,7 @@ describe('feedback comments', () => {
     await assertFails(listAs(college.admin, 'feedbackComments'));
 
     await saveCourse({ ...ownCourse, faculty: course.faculty });
+    await updateMember(teachingAdmin, { status: 'removed' });
 
     await assertFails(getAs(college.admin, `feedbackComments/${ownCourse.id}`));
     await assertSucceeds(getAs(college.admin, `feedbackComments/${course.id}`));

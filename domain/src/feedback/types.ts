@@ -63,7 +63,7 @@ export interface FeedbackReport {
 export interface FeedbackComments {
   courseId: string;
   /** Everyone who has taught the course at a publication; the rules refuse them as admins too. */
-  facultyIds: string[];
+  facultyUserIds: string[];
   /** Sorted by text, so that the order says nothing about when each was written. */
   comments: string[];
 }

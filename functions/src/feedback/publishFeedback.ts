@@ -12,17 +12,17 @@ import {
 } from '@sopan/domain/feedback/types';
 import { termCollection } from '@sopan/domain/institution/types';
 import { defineInstitutionCollection } from '@sopan/domain/paths';
-import { pick, sortBy, union } from 'es-toolkit';
+import { compact, pick, sortBy, union } from 'es-toolkit';
 import { getFirestore, GrpcStatus, type Query } from 'firebase-admin/firestore';
 
+import { readCurrentMembers } from '../access/readCurrentMembers';
 import { getCollection, getReference, readDocument, requireDocument } from '../database';
 import { type FindingStates, writeFindings } from '../recommendations/writeFindings';
 import { feedbackResponseCollection } from './responses';
 
 interface Publication {
   responseCount: number;
-  /** Everyone who has taught the course at a publication. */
-  facultyIds: string[];
+  facultyUserIds: string[];
   findingStates: FindingStates;
 }
 
@@ -46,7 +46,7 @@ async function publishFullBatches(institutionId: string, courseId: string): Prom
   const stored = await getReference(
     publicationCollection.getDocumentPath(institutionId, courseId),
   ).get();
-  const previous = stored.data() ?? { responseCount: 0, facultyIds: [], findingStates: {} };
+  const previous = stored.data() ?? { responseCount: 0, facultyUserIds: [], findingStates: {} };
   const { count } = (await query.count().get()).data();
   if (count < previous.responseCount + PUBLICATION_BATCH_SIZE) return;
 
@@ -68,7 +68,11 @@ async function publishFullBatches(institutionId: string, courseId: string): Prom
     courseId,
     termStartDate: term.startDate,
   };
-  const facultyIds = union(previous.facultyIds, course.facultyIds);
+  const faculty = await readCurrentMembers(institutionId, course.facultyIds);
+  const facultyUserIds = union(
+    previous.facultyUserIds,
+    compact(faculty.map(({ userId }) => userId)),
+  );
 
   const batch = database.batch();
   const commentsPath = feedbackCommentsCollection.getDocumentPath(institutionId, courseId);
@@ -76,7 +80,7 @@ async function publishFullBatches(institutionId: string, courseId: string): Prom
     getReference(feedbackReportCollection.getDocumentPath(institutionId, courseId)),
     report,
   );
-  batch.set(getReference(commentsPath), { courseId, facultyIds, comments });
+  batch.set(getReference(commentsPath), { courseId, facultyUserIds, comments });
   const source = { institutionId, termId, sourceId: courseId };
   const findingStates = writeFindings(
     batch,
@@ -84,7 +88,7 @@ async function publishFullBatches(institutionId: string, courseId: string): Prom
     findImprovementAreas(report),
     previous.findingStates,
   );
-  const publication = { responseCount: report.responseCount, facultyIds, findingStates };
+  const publication = { responseCount: report.responseCount, facultyUserIds, findingStates };
   if (stored.exists) batch.update(stored.ref, publication, { lastUpdateTime: stored.updateTime });
   else batch.create(stored.ref, publication);
   await batch.commit();

@@ -11,9 +11,9 @@ import type { DocumentPath } from '@sopan/domain/paths';
 import type { Membership } from '@sopan/domain/people/types';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { readCurrentMembers } from '../access/readCurrentMembers';
 import { getReference, readDocument, readDocuments } from '../database';
 import type { JobDefinition } from '../jobs/defineJob';
-import { readCurrentMembers } from '../notifications/readCurrentMembers';
 import { writeNotificationEvent } from '../notifications/writeNotificationEvent';
 import { AUDIENCE_PAGE_SIZE, countAudience, readAudiencePage } from './readAudiencePage';
 

@@ -3,8 +3,8 @@ import type { NoticeAudience } from '@sopan/domain/notices/types';
 import { type Membership, membershipCollection } from '@sopan/domain/people/types';
 import { FieldPath, getFirestore, type Query } from 'firebase-admin/firestore';
 
+import { readCurrentMembers } from '../access/readCurrentMembers';
 import { getCollection, readDocument } from '../database';
-import { readCurrentMembers } from '../notifications/readCurrentMembers';
 
 export const AUDIENCE_PAGE_SIZE = 200;
 

@@ -5,10 +5,10 @@ import type { Membership } from '@sopan/domain/people/types';
 import { compact, keyBy, uniqBy } from 'es-toolkit';
 import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 
+import { readCurrentMembers } from '../access/readCurrentMembers';
 import { getReference, readDocument } from '../database';
 import type { Dependencies } from '../dependencies';
 import { getDigest } from '../hashing';
-import { readCurrentMembers } from './readCurrentMembers';
 import { type Delivery, sendPushes } from './sendPushes';
 
 async function buildDeliveries(
