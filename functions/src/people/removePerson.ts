@@ -82,7 +82,8 @@ export async function previewRemoval(
   return {
     consequences: compact([
       person.id === context.actor.id ? 'You lose access at once.' : 'They lose access at once.',
-      person.role === 'student' && 'Their marks, attendance and fees are kept.',
+      person.role === 'student' &&
+        'They leave their current courses. Their marks, attendance and fees are kept.',
       person.parentIds.length > 0 && 'Their parents stop seeing their records.',
       ...(await describeFacultyRemoval(context, person)),
       isStaff && 'Leave requests waiting for them go to another approver.',

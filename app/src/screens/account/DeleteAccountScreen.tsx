@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { useConfirm, useToast } from '../../components/OverlayProvider';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../hooks/useServices';
+import { useUnsyncedEditCount } from '../../hooks/useSyncQueue';
 import { deleteAccount } from '../../services/account';
 import { signOutUser } from '../../services/auth';
 import { FactSection } from './FactSection';
@@ -50,14 +51,14 @@ export function DeleteAccountFooter(): ReactElement {
   const { firebase } = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
+  const unsyncedEditCount = useUnsyncedEditCount();
   const [isDeleting, setIsDeleting] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete your account?',
-      message:
-        "This can't be undone. Marks or attendance on this phone that have not synced will be lost.",
+      message: "This can't be undone. You lose access to every college at once.",
       confirmLabel: 'Delete for good',
       isDestructive: true,
     });
@@ -74,7 +75,14 @@ export function DeleteAccountFooter(): ReactElement {
   return (
     <>
       {failureMessage && <Banner tone="danger" message={failureMessage} />}
+      {unsyncedEditCount > 0 && (
+        <Banner
+          tone="warning"
+          message="Some marks or attendance exist only on this phone. Sync or discard them first."
+        />
+      )}
       <Button
+        isDisabled={unsyncedEditCount > 0}
         label="Delete my account"
         variant="danger"
         isLoading={isDeleting}
