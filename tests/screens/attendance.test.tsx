@@ -156,7 +156,8 @@ test("faculty see each student's percentage", async () => {
   await app.navigate('CourseDetail', { courseId: course.id, tab: 'attendance' });
   await screen.findByText('1 student below 75%');
   await pressButton('Students');
-  await screen.findByRole('button', { name: /Aditi Rao.*7 of 10 attended.*70%/ });
+  const row = await screen.findByRole('button', { name: 'CS001 · 7 of 10 attended' });
+  expect(row).toHaveTextContent(/70%/);
 });
 
 test.each(['student', 'parent'] as const)('a %s sees the record by date', async (role) => {
