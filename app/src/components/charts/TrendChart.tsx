@@ -45,6 +45,8 @@ export function TrendChart({
       style={{ overflow: 'hidden' }}
     >
       <LineChart
+        // The library starts its animation timers even without `isAnimated`, and never clears them.
+        animationDuration={0}
         data={points}
         width={width}
         height={height}
