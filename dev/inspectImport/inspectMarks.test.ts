@@ -178,6 +178,22 @@ test.each([
     'Max marks,30,,\nUSN,Q1,Q2,Q3\n1A,3,4,5',
     ['Q1/null/', 'Q2/null/', 'Q3/null/'],
   ],
+  [
+    'CO totals beside the questions',
+    'USN,Q1,Q2,Total,CO1,CO2\nCO,CO1,CO2,,,\nMax,5,5,10,5,5\n1A,1,2,3,1,2',
+    ['Q1/5/CO1', 'Q2/5/CO2'],
+  ],
+  [
+    'a longer roll number heading',
+    'Name,Networks\nRoll No / USN,Q1\nMax. marks →,5\n1A,4',
+    ['Q1/5/'],
+  ],
+  ['the name heading in another row', 'USN,,Q1\n,Name,5\n1A,Asha,4', ['Q1/5/']],
+  [
+    'a flag heading above the maxima',
+    ',,Absent,Q1,Q2\nUSN,Name,,5,8\n1A,Asha,N,4,4',
+    ['Q1/5/', 'Q2/8/'],
+  ],
   ['text and phone columns', 'USN,Town,Contact,Viva\n1A,Pune,9000000001,4', ['Viva/null/']],
 ])('detects the items of a sheet with %s', async (_, text, expectedItems) => {
   expect(await describeItems(text)).toEqual(expectedItems);

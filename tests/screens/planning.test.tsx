@@ -41,7 +41,9 @@ describe('planning a course', () => {
   });
 
   test('adds an assessment within the weight left, then its questions and a choice', async () => {
-    const course = await createCourse(college);
+    const course = await createCourse(college, {
+      outcomes: [buildOutcome('co1'), buildOutcome('co2')],
+    });
     const app = await renderApp(college.faculty);
     await app.navigate('CourseDetail', { courseId: course.id, tab: 'assessments' });
     await pressButton('Add an assessment');
@@ -55,7 +57,10 @@ describe('planning a course', () => {
     await fillField('Maximum marks', '5');
     await pressButton('6 Create');
     await pressButton('Sub-part');
+    await pressButton('CO2');
     await pressButton('Next question');
+    await pressButton('Several');
+    await pressButton('CO1');
     await fillField('Maximum marks', '10');
     await pressButton('Save 3 questions');
 
@@ -66,9 +71,36 @@ describe('planning a course', () => {
     await screen.findByText('10 marks · weight 70%');
     expect((await readPlan(course)).assessments[1]?.items).toMatchObject([
       { label: 'Q1a', maxMarks: 5, bloomLevel: 6, coIds: ['co1'] },
-      { label: 'Q1b', maxMarks: 5, bloomLevel: 6 },
-      { label: 'Q2', maxMarks: 10, bloomLevel: 6 },
+      { label: 'Q1b', maxMarks: 5, bloomLevel: 6, coIds: ['co2'] },
+      { label: 'Q2', maxMarks: 10, bloomLevel: 6, coIds: ['co2', 'co1'] },
     ]);
+  });
+
+  test('shares one weight between a test and its retest', async () => {
+    const assessments = [
+      buildAssessment({ id: 'midterm' }),
+      buildAssessment({ name: 'Retest', weightPct: 0, items: [] }),
+    ];
+    const course = await createCourse(college, { assessments });
+    const app = await renderApp(college.faculty);
+    await app.navigate('CourseDetail', { courseId: course.id, tab: 'assessments' });
+    await pressButton(/Share a weight/);
+    await fillField('Name', 'Test and retest');
+    await pressButton('Midterm');
+    await pressButton('Retest');
+    await fillField('Shared weight', '30');
+    await pressButton('Save group');
+    await screen.findByText('Best 1 of 2 · 30% together');
+  });
+
+  test('finds a student by roll number', async () => {
+    const course = await createCourse(college);
+    const app = await renderApp(college.faculty);
+    await app.navigate('CourseDetail', { courseId: course.id, tab: 'students' });
+    await screen.findByText('Aditi Rao');
+    fireEvent.changeText(screen.getByPlaceholderText('Name or roll number'), 'cs002');
+    await waitFor(() => expect(screen.queryByText('Aditi Rao')).toBeNull());
+    expect(screen.getByText('Bharat Nair')).toBeTruthy();
   });
 
   test('protects the marks of a question from a lower maximum and from deletion', async () => {
@@ -134,8 +166,20 @@ describe('planning a course', () => {
     await app.openTab('Courses');
     await screen.findByText('80% of marks so far');
     app.openLink(buildLinkPath('CourseDetail', { courseId: course.id }));
+    await screen.findByText('Statement of CO1');
     expect(screen.queryByRole('tab', { name: 'Students' })).toBeNull();
   });
+});
+
+test("lists the term's courses when an admin copies a plan", async () => {
+  const [target] = await Promise.all([
+    createCourse(college, { title: 'Algorithms', outcomes: [], assessments: [] }),
+    createCourse(college),
+  ]);
+  await (await renderApp(college.admin)).navigate('CopyPlan', { courseId: target.id });
+  await toggleCheckbox(/Data Structures/);
+  await pressButton('Copy plan');
+  await screen.findByText('Copied to Algorithms');
 });
 
 describe('importing marks', () => {
@@ -151,7 +195,7 @@ describe('importing marks', () => {
     await toggleCheckbox(/Marks for Q2/);
     await screen.findByText('Erase 1 saved mark');
     await openTab('Changes (2)');
-    await screen.findByText('2 → 7');
+    await screen.findByText('Q1: 2 → 7');
     await openTab('Problems (1)');
     await screen.findByText('Row 3, column B');
     expect(await readMarks(course, secondStudentId)).toEqual({});

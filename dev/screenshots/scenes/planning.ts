@@ -9,7 +9,7 @@ import type { Scene } from '../scene';
 
 const courseId = SEED_IDS.course;
 const openAssessment = { courseId, assessmentId: SEED_IDS.halfEnteredAssessment };
-const lockedAssessment = { courseId, assessmentId: SEED_IDS.eitherOrAssessment };
+const lockedAssessment = { courseId, assessmentId: 'quiz1' };
 
 async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name }).filter({ visible: true }).last().click();
@@ -72,7 +72,7 @@ export const scenes: Scene[] = [
   buildCourseScene('students', 'students'),
   { name: 'plan', login: 'faculty', route: 'CoursePlan', params: { courseId } },
   { name: 'copy', login: 'faculty', route: 'CopyPlan', params: { courseId } },
-  { name: 'internal-marks', login: 'faculty', route: 'MarksExport', params: { courseId } },
+  { name: 'internal-marks', login: 'faculty', route: 'InternalMarks', params: { courseId } },
   buildAssessmentScene('assessment', 'AssessmentDetail'),
   {
     name: 'assessment-locked',

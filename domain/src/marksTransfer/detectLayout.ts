@@ -1,24 +1,21 @@
-import { maxBy, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import {
-  findHeader,
   getCellText,
   getColumnLetter,
   isEmptyRow,
   matchesHeading,
-  MAX_HEADER_ROW_COUNT,
   NAME_HEADINGS,
   normalizeHeading,
-  ROLL_NUMBER_HEADINGS,
   SERIAL_NUMBER_HEADINGS,
 } from '../files/columns';
-import { normalizeRollNumber } from '../files/rollNumbers';
 import { normalizeItemLabel } from '../planning/itemLabels';
 import { MAX_ITEM_MARKS } from '../planning/schemas';
-import { parseMarkCell } from './cellText';
+import { isCoCell, parseMarkCell } from './cellText';
 import { type ColumnDescription, describeColumns } from './describeColumns';
+import { type Anchor, countColumns, findAnchor } from './findAnchor';
 import type { SheetRegions } from './headerRows';
-import { findRowCaption, isStudentRow } from './rowKinds';
+import { findRowCaption, isRollNumberHeading, isStudentRow } from './rowKinds';
 import type { ColumnRole, LayoutHints, SheetColumn, SheetLayout } from './types';
 
 const MAX_UPPER_ROW_COUNT = 5;
@@ -34,74 +31,6 @@ const TOTAL_PATTERN =
   /total|\b(tot|sum|obtained|scaled|converted|average|avg|percent(age)?|attain\w*|in words)\b|%|^(marks|score)$/i;
 const QUESTION_PATTERN = /^\d/;
 
-interface Anchor {
-  headingRowIndex: number;
-  rollNumberColumnIndex: number;
-}
-
-function countColumns(rows: string[][]): number {
-  return rows.reduce((count, row) => Math.max(count, row.length), 0);
-}
-
-/** The column that holds the most of the course's roll numbers, among those that can hold any. */
-function findRosterColumnIndex(
-  rows: string[][],
-  columnIndexes: number[],
-  { rollNumbers }: LayoutHints,
-): number | undefined {
-  const countMatches = (columnIndex: number): number =>
-    new Set(
-      rows
-        .map((row) => normalizeRollNumber(getCellText(row, columnIndex)))
-        .filter((rollNumber) => rollNumbers.has(rollNumber)),
-    ).size;
-  const columnIndex = maxBy(columnIndexes, countMatches);
-  return columnIndex !== undefined && countMatches(columnIndex) > 0 ? columnIndex : undefined;
-}
-
-/** For an unknown heading: the last row above the first student that has text in the column. */
-function findHeadingRowIndex(rows: string[][], columnIndex: number, hints: LayoutHints): number {
-  const firstRowIndex = rows.findIndex((row) =>
-    hints.rollNumbers.has(normalizeRollNumber(getCellText(row, columnIndex))),
-  );
-  return rows
-    .slice(0, Math.max(firstRowIndex, 0))
-    .map(
-      (row) =>
-        getCellText(row, columnIndex) !== '' &&
-        !isStudentRow(row, columnIndex, hints.rollNumbers) &&
-        !findRowCaption(row),
-    )
-    .lastIndexOf(true);
-}
-
-function findAnchor(rows: string[][], hints: LayoutHints): Anchor | null {
-  const header = findHeader(rows, { rollNumber: ROLL_NUMBER_HEADINGS, name: NAME_HEADINGS });
-  const namedColumnIndex = header?.columnIndexByField.rollNumber;
-  if (header && namedColumnIndex !== undefined) {
-    const otherColumnIndexes = (rows[header.rowIndex] ?? []).flatMap((text, columnIndex) =>
-      matchesHeading(text, ROLL_NUMBER_HEADINGS) ? [columnIndex] : [],
-    );
-    return {
-      headingRowIndex: header.rowIndex,
-      rollNumberColumnIndex:
-        hints.rollNumberColumnIndex ??
-        findRosterColumnIndex(rows, [namedColumnIndex, ...otherColumnIndexes], hints) ??
-        namedColumnIndex,
-    };
-  }
-  const isSerialColumn = (columnIndex: number): boolean =>
-    rows
-      .slice(0, MAX_HEADER_ROW_COUNT)
-      .some((row) => matchesHeading(getCellText(row, columnIndex), SERIAL_NUMBER_HEADINGS));
-  const columnIndexes = range(countColumns(rows)).filter((index) => !isSerialColumn(index));
-  const rosterColumnIndex = findRosterColumnIndex(rows, columnIndexes, hints);
-  if (rosterColumnIndex === undefined) return null;
-  const headingRowIndex = findHeadingRowIndex(rows, rosterColumnIndex, hints);
-  const rollNumberColumnIndex = hints.rollNumberColumnIndex ?? rosterColumnIndex;
-  return headingRowIndex < 0 ? null : { headingRowIndex, rollNumberColumnIndex };
-}
-
 /** The role of a column that describes the student; undefined for one that may hold marks. */
 function findDetailRole(heading: string, values: string[]): ColumnRole | undefined {
   const key = normalizeHeading(heading);
@@ -113,7 +42,8 @@ function findDetailRole(heading: string, values: string[]): ColumnRole | undefin
   }
   const isIdentifier =
     heading === '#' ||
-    matchesHeading(heading, [...SERIAL_NUMBER_HEADINGS, ...ROLL_NUMBER_HEADINGS]);
+    matchesHeading(heading, SERIAL_NUMBER_HEADINGS) ||
+    isRollNumberHeading(heading);
   return isIdentifier || DETAIL_PATTERN.test(key) ? 'ignored' : undefined;
 }
 
@@ -139,6 +69,17 @@ function findValueRole(
   return isMostlyMarks(values) || (coCodes.length > 0 && values.length === 0) ? 'marks' : 'ignored';
 }
 
+/** In a header of several rows, the name heading can sit just above or below the others. */
+function readHeadingRow(rows: string[][], rowIndex: number): string[] {
+  const nearbyRows = rows.slice(Math.max(rowIndex - 1, 0), rowIndex + 2);
+  return range(countColumns(nearbyRows)).map((columnIndex) => {
+    const nameHeading = nearbyRows
+      .map((row) => getCellText(row, columnIndex))
+      .find((text) => matchesHeading(text, NAME_HEADINGS));
+    return getCellText(rows[rowIndex], columnIndex) || (nameHeading ?? '');
+  });
+}
+
 function splitRegions(
   rows: string[][],
   { headingRowIndex, rollNumberColumnIndex }: Anchor,
@@ -150,11 +91,13 @@ function splitRegions(
   );
   const getFilledRows = (start: number, end?: number): string[][] =>
     rows.slice(start, end).filter((row) => !isEmptyRow(row));
-  const headingRow = rows[headingRowIndex] ?? [];
+  const headingRow = readHeadingRow(rows, headingRowIndex);
   const nameColumnIndex = headingRow.findIndex((text) => matchesHeading(text, NAME_HEADINGS));
   // A first student whose roll number is missing must not be read as a row of maximum marks.
   const hasName = (row: string[]): boolean =>
-    getCellText(row, nameColumnIndex) !== '' && !findRowCaption(row);
+    getCellText(row, nameColumnIndex) !== '' &&
+    !matchesHeading(getCellText(row, nameColumnIndex), NAME_HEADINGS) &&
+    !findRowCaption(row);
   const startIndex = rows.findIndex(
     (row, index) =>
       studentFlags[index] || (index > headingRowIndex && hasName(row) && studentFlags[index + 1]),
@@ -168,6 +111,17 @@ function splitRegions(
     footerRows: getFilledRows(Math.max(studentFlags.lastIndexOf(true) + 1, firstStudentRowIndex)),
   };
   return { regions, firstStudentRowIndex };
+}
+
+/** Beside questions that are tagged with COs, a column headed by a CO is their sum. */
+function demoteCoTotals(columns: SheetColumn[], { itemLabels }: LayoutHints): SheetColumn[] {
+  const hasTaggedQuestions = columns.some(
+    ({ role, label, coCodes }) =>
+      role === 'marks' && coCodes.length > 0 && QUESTION_PATTERN.test(normalizeItemLabel(label)),
+  );
+  const isCoTotal = ({ role, label }: SheetColumn): boolean =>
+    hasTaggedQuestions && role === 'marks' && isCoCell(label) && !itemLabels.includes(label);
+  return columns.map((column) => (isCoTotal(column) ? { ...column, role: 'total' } : column));
 }
 
 /** A paper known only as a total has that column as its one item. */
@@ -219,5 +173,5 @@ export function detectLayout(rows: string[][], hints: LayoutHints): SheetLayout 
       role === 'marks' ? item.label || `Column ${getColumnLetter(columnIndex)}` : item.label;
     return { ...item, columnIndex, role, label };
   });
-  return { firstStudentRowIndex, columns: promoteTotalColumn(columns) };
+  return { firstStudentRowIndex, columns: promoteTotalColumn(demoteCoTotals(columns, hints)) };
 }

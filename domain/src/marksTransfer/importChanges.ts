@@ -10,16 +10,22 @@ import { createValidationError, type MarkRows } from './readMarkRows';
 import type { ValidationError } from './types';
 
 export interface MarkChange {
-  student: Enrolment;
   itemLabel: string;
   oldValue: MarkValue;
   newValue: MarkValue;
+}
+
+export interface StudentChanges {
+  student: Enrolment;
+  changes: MarkChange[];
 }
 
 export interface ImportChanges {
   /** The `labels` and `rows` of the `importMarks` command; only students with a change. */
   labels: string[];
   rows: { studentId: string; marks: ImportedMark[] }[];
+  changedStudents: StudentChanges[];
+  /** Those of every student. */
   changes: MarkChange[];
   unchangedCount: number;
   /** Stored marks whose cell in the sheet is blank. They are in `changes` only when erased. */
@@ -36,6 +42,16 @@ interface ImportTarget {
   columns: ImportColumn[];
   /** Otherwise a blank cell leaves the stored mark as it is. */
   erasesBlanks: boolean;
+}
+
+function describeUnknownRollNumber(rollNumber: string, students: Enrolment[]): string {
+  const paddedStudent = students.find(
+    (student) => student.rollNumber.replace(/^0+/, '') === rollNumber,
+  );
+  const advice = paddedStudent
+    ? ` If it is ${paddedStudent.rollNumber}, format the column as Text to keep the zeros.`
+    : '';
+  return `No student in this course has the roll number ${rollNumber}.${advice}`;
 }
 
 /** Matches the sheet's rows to the roster and compares them with the stored marks. */
@@ -58,7 +74,7 @@ export function findImportChanges(
   const validationErrors = [...sheet.validationErrors];
   const matchedStudents = new Set<Enrolment>();
   const rows: ImportChanges['rows'] = [];
-  const changes: MarkChange[] = [];
+  const changedStudents: StudentChanges[] = [];
   let unchangedCount = 0;
   let blankedCount = 0;
 
@@ -67,12 +83,13 @@ export function findImportChanges(
     if (student?.status !== 'enrolled') {
       const message = student
         ? `${student.name} (${rollNumber}) has withdrawn from this course.`
-        : `No student in this course has the roll number ${rollNumber}.`;
+        : describeUnknownRollNumber(rollNumber, enrolledStudents);
       validationErrors.push(createValidationError(rowIndex, rollNumberColumnIndex, message));
       continue;
     }
     matchedStudents.add(student);
     const cells = cellsByStudentId.get(student.studentId) ?? {};
+    const changes: MarkChange[] = [];
     const importedMarks = items.map((item, index): ImportedMark => {
       const newValue = marks[index];
       const oldValue = (cells[item.id ?? '']?.value ?? null) as MarkValue;
@@ -80,17 +97,19 @@ export function findImportChanges(
       if (newValue === oldValue || newValue === undefined) return 'unchanged';
       if (newValue === null) blankedCount += 1;
       if (newValue === null && !erasesBlanks) return 'unchanged';
-      changes.push({ student, itemLabel: item.label, oldValue, newValue });
+      changes.push({ itemLabel: item.label, oldValue, newValue });
       return newValue;
     });
-    if (importedMarks.some((mark) => mark !== 'unchanged')) {
+    if (changes.length > 0) {
+      changedStudents.push({ student, changes });
       rows.push({ studentId: student.studentId, marks: importedMarks });
     }
   }
   return {
     labels: items.map(({ label }) => label),
     rows,
-    changes,
+    changedStudents,
+    changes: changedStudents.flatMap(({ changes }) => changes),
     unchangedCount,
     blankedCount,
     matchedStudentCount: matchedStudents.size,

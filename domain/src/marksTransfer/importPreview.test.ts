@@ -96,6 +96,15 @@ test.each([
   expect(buildPreview(text).rows).toEqual([{ studentId: 'student1', marks: [3, 4] }]);
 });
 
+test('explains a roll number that has lost its leading zeros', () => {
+  const { roster } = buildCourseSources({
+    rows: [{}],
+    enrolmentOverrides: { student1: { rollNumber: '007' } },
+  });
+  const { validationErrors } = buildPreview('USN,Q1\n7,1', { ...buildCourse(), roster });
+  expect(validationErrors[0]?.message).toContain('If it is 007, format the column as Text');
+});
+
 test('matches neither of two columns that have the same label', () => {
   expect(buildPreview('USN,Q1,Q1,Q2\nCS1,3,4,5').labels).toEqual(['Q2']);
 });

@@ -1,11 +1,6 @@
 import { groupBy, isEqual, sortBy } from 'es-toolkit';
 
-import {
-  getCellText,
-  getColumnLetter,
-  matchesHeading,
-  ROLL_NUMBER_HEADINGS,
-} from '../files/columns';
+import { getCellText, getColumnLetter } from '../files/columns';
 import {
   isTruncatedRollNumber,
   normalizeRollNumber,
@@ -14,7 +9,7 @@ import {
 import { formatMarks } from '../numbers';
 import type { MarkValue } from '../records/types';
 import { parseMarkCell } from './cellText';
-import { findRowCaption, hasSummaryCaption, isStudentRow } from './rowKinds';
+import { findRowCaption, hasSummaryCaption, isRollNumberHeading, isStudentRow } from './rowKinds';
 import type { MarkRow, SheetColumn, SheetLayout, ValidationError } from './types';
 
 const MAX_QUOTED_LENGTH = 24;
@@ -115,7 +110,7 @@ function isOrphanRow(row: string[], layout: SheetLayout): boolean {
     markTexts.some((text) => (parseMarkCell(text) ?? null) !== null) &&
     !hasSummaryCaption(detailTexts) &&
     !findRowCaption(detailTexts) &&
-    !detailTexts.some((text) => matchesHeading(text, ROLL_NUMBER_HEADINGS))
+    !detailTexts.some(isRollNumberHeading)
   );
 }
 

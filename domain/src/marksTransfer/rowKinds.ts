@@ -1,4 +1,9 @@
-import { getCellText, normalizeHeading } from '../files/columns';
+import {
+  getCellText,
+  matchesHeading,
+  normalizeHeading,
+  ROLL_NUMBER_HEADINGS,
+} from '../files/columns';
 import { isTruncatedRollNumber, normalizeRollNumber } from '../files/rollNumbers';
 
 /** A header row that names itself in one of its cells. */
@@ -6,7 +11,10 @@ export type RowCaption = 'maxMarks' | 'co' | 'bloom' | 'label';
 
 /** Matched against `normalizeHeading(text)`. */
 const CAPTION_PATTERNS: [RowCaption, RegExp][] = [
-  ['maxMarks', /^(max(imum)?(marks?|score)?|(marks)?outof|fullmarks?|marksallott?ed|mm)$/],
+  [
+    'maxMarks',
+    /^(max(imum)?(marks?|score)?(allott?ed|perquestion)?|(marks)?outof|fullmarks?|marksallott?ed|mm)$/,
+  ],
   ['co', /^(mapped|related)?(cos?|c0|courseoutcomes?|outcomes?)(no|mapped|mapping|covered)?$/],
   ['bloom', /^((revised)?blooms?(taxonomy)?|rbt|bt|bl|btl|k|cognitive)(levels?)?$/],
   ['label', /^(q|qn|ques|questions?|items?)(no|nos)?$/],
@@ -18,8 +26,16 @@ const SUMMARY_PATTERN =
 /** A word and then more text ("Batch 2"), or a CO in a summary table. */
 const PROSE_PATTERN = /[a-z]{4}[ :]|^co ?\d{1,2}$/i;
 
+/** "Roll No / USN" or "University PRN", but not a title such as "Roll numbers 1 to 60". */
+const ROLL_NUMBER_MENTION_PATTERN =
+  /^\D{0,20}\b(roll ?(no|number)|usn|prn|reg\w*\.? ?(no|number))\b\D{0,20}$/i;
+
+export function isRollNumberHeading(text: string): boolean {
+  return matchesHeading(text, ROLL_NUMBER_HEADINGS) || ROLL_NUMBER_MENTION_PATTERN.test(text);
+}
+
 export function findRowCaption(row: string[]): RowCaption | undefined {
-  const keys = row.map(normalizeHeading);
+  const keys = row.map((text) => normalizeHeading(text).replace(/[→↓]/g, ''));
   return CAPTION_PATTERNS.find(([, pattern]) => keys.some((key) => pattern.test(key)))?.[0];
 }
 

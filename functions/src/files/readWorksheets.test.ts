@@ -1,4 +1,4 @@
-import { readWorksheets } from './readWorksheets';
+import { formatStoredNumber, readWorksheets } from './readWorksheets';
 import { buildCsv, buildXlsx } from './writeTables';
 
 async function readRows(fileName: string, content: Buffer) {
@@ -37,4 +37,13 @@ test.each([
   await expect(readWorksheets(fileName, content)).rejects.toMatchObject({
     details: { userMessage: expect.stringContaining(message) },
   });
+});
+
+test.each([
+  ['9177240310420001', '9177240310420001'],
+  ['9.177240310420001E+15', '9177240310420001'],
+  ['9.17724031042E15', '9.17724031042E+15'],
+  ['3.1001E4', '31001'],
+])('formats the stored number %s as %s', (text, expectedText) => {
+  expect(formatStoredNumber(text)).toBe(expectedText);
 });

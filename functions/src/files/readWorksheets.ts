@@ -70,10 +70,18 @@ function readCsv(fileName: string, content: Buffer): Worksheet[] {
   return [{ name: fileName, rows: data.map((row) => row.map(normalizeCell)) }];
 }
 
-/** An integer keeps its stored digits, because a 16-digit roll number exceeds a double. */
-function formatStoredNumber(text: string): string {
+/**
+ * An integer keeps its stored digits, because a 16-digit roll number exceeds a double. One that is
+ * stored with fewer digits than it has stays in scientific notation, for the importer to report.
+ */
+export function formatStoredNumber(text: string): string {
   if (/^-?\d+$/.test(text)) return text;
-  return String(Number(Number(text).toPrecision(SIGNIFICANT_DIGIT_COUNT)));
+  const [, mantissa = '', exponent = '0'] = /^(\d\.?\d*)E\+?(\d+)$/i.exec(text) ?? [];
+  if (Number(exponent) < SIGNIFICANT_DIGIT_COUNT) {
+    return String(Number(Number(text).toPrecision(SIGNIFICANT_DIGIT_COUNT)));
+  }
+  const digits = mantissa.replace('.', '');
+  return digits.length === Number(exponent) + 1 ? digits : `${mantissa}E+${exponent}`;
 }
 
 function formatCell(value: unknown): string {

@@ -5,6 +5,7 @@ import { CopyPlanScreen } from './course/CopyPlanScreen';
 import { CourseDetailScreen } from './course/CourseDetailScreen';
 import { CoursePlanScreen } from './course/CoursePlanScreen';
 import { CoursesTab } from './courses/CoursesTab';
+import { InternalMarksScreen } from './transfer/InternalMarksScreen';
 import { MarksExportScreen } from './transfer/MarksExportScreen';
 import { MarksImportScreen } from './transfer/MarksImportScreen';
 
@@ -19,6 +20,7 @@ export const planningFeature: Feature = {
     AssessmentDetail: { component: AssessmentDetailScreen, roles: STAFF_ROLES },
     AddItems: { component: AddItemsScreen, roles: STAFF_ROLES },
     MarksImport: { component: MarksImportScreen, roles: ['faculty'] },
+    InternalMarks: { component: InternalMarksScreen, roles: STAFF_ROLES },
     MarksExport: { component: MarksExportScreen, roles: STAFF_ROLES },
   },
 };

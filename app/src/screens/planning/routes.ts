@@ -8,6 +8,6 @@ export type PlanningRoutes = {
   AssessmentDetail: { courseId: string; assessmentId: string };
   AddItems: { courseId: string; assessmentId: string };
   MarksImport: { courseId: string; assessmentId: string };
-  /** Without `assessmentId`, exports the course's internal marks. */
-  MarksExport: { courseId: string; assessmentId?: string };
+  MarksExport: { courseId: string; assessmentId: string; isTemplate?: boolean };
+  InternalMarks: { courseId: string };
 };

@@ -1,6 +1,7 @@
 import { MAX_ITEMS_PER_ASSESSMENT } from '@sopan/domain/courses/types';
 import { getNextQuestionLabel, getNextSubPartLabel } from '@sopan/domain/planning/itemLabels';
 import type { ItemFields } from '@sopan/domain/planning/schemas';
+import { getAssessmentMaxMarks } from '@sopan/domain/scoring/assessmentScore';
 import { sumMarks } from '@sopan/domain/scoring/marksTotals';
 import { formatCount } from '@sopan/domain/text';
 import { type ReactElement, useRef, useState } from 'react';
@@ -47,6 +48,8 @@ function AddItemsForm({ plan, assessment }: AssessmentData): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
   const items = useWatch({ control, name: 'items' });
   const lastItem = items.at(-1);
+  const totalMarks =
+    getAssessmentMaxMarks(assessment) + sumMarks(items, ({ maxMarks }) => maxMarks || 0);
   const canAdd = assessment.items.length + items.length < MAX_ITEMS_PER_ASSESSMENT;
 
   /** A new row repeats the marks, outcome and level of the last, which is what most papers need. */
@@ -77,7 +80,10 @@ function AddItemsForm({ plan, assessment }: AssessmentData): ReactElement {
           <Stack fills>
             <ListRow
               leading={
-                <IconTile text={String(assessment.items.length + index + 1)} isFilled={isOpen} />
+                <IconTile
+                  icon={isOpen ? 'create' : 'checkmark'}
+                  tone={isOpen ? 'primary' : 'success'}
+                />
               }
               title={[
                 item.label || 'New question',
@@ -107,7 +113,7 @@ function AddItemsForm({ plan, assessment }: AssessmentData): ReactElement {
   return (
     <FormScreen
       title="Add questions"
-      subtitle={`${assessment.name} · ${formatMarkCount(sumMarks([...assessment.items, ...items], ({ maxMarks }) => maxMarks || 0))} so far`}
+      subtitle={`${assessment.name} · ${formatMarkCount(totalMarks)} so far`}
       isSurface={false}
       scrollRef={scrollRef}
       form={form}

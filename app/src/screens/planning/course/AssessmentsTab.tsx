@@ -39,7 +39,7 @@ function WeightHero({ plan }: Pick<PlanData, 'plan'>): ReactElement {
       <Metric
         label="Weight planned"
         value={formatWeight(totalPct)}
-        suffix={`of ${MAX_TOTAL_WEIGHT_PCT}%`}
+        suffix="of the result"
         trailing={
           gapCount > 0 ? (
             <Badge label={formatCount(gapCount, 'gap')} icon="warning" />
@@ -153,7 +153,7 @@ export function AssessmentsTab({ course: { id: courseId }, plan, isOpen }: PlanD
               tone="success"
               title="Export internal marks"
               subtitle="The scaled total for the university"
-              onPress={() => navigation.navigate('MarksExport', { courseId })}
+              onPress={() => navigation.navigate('InternalMarks', { courseId })}
             />
           </RowGroup>
         </>

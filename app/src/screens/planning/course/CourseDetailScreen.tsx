@@ -33,9 +33,12 @@ const TAB_OPTIONS: Option<CourseTab>[] = [
 ];
 
 function describeCourse({ code, sections, studentCount }: Course): string {
-  return compact([code, describeSections(sections), formatCount(studentCount, 'student')]).join(
-    ' · ',
-  );
+  // Several sections would push the student count out of the header.
+  return compact([
+    code,
+    sections.length === 1 && describeSections(sections),
+    formatCount(studentCount, 'student'),
+  ]).join(' · ');
 }
 
 function CourseTabs({

@@ -1,5 +1,4 @@
 import { isEmptyPlan } from '@sopan/domain/planning/copyPlan';
-import { formatList } from '@sopan/domain/text';
 import type { ReactElement } from 'react';
 
 import { OverflowMenu } from '../../../components/OverflowMenu';
@@ -11,10 +10,9 @@ export function CourseMenu({ course, plan }: PlanData): ReactElement {
   const { navigate } = useAppNavigation();
   const { role, isModuleEnabled } = useSession();
   const params = { courseId: course.id };
-  const facultyNames = formatList(course.faculty.map(({ name }) => name));
   return (
     <OverflowMenu
-      title={facultyNames ? `${course.code} · ${facultyNames}` : course.code}
+      title={course.title}
       items={[
         isModuleEnabled('feedback') && {
           label: 'Feedback results',

@@ -11,6 +11,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import type { MappingDraft } from './useMappingDraft';
 
+const VISIBLE_COLUMN_COUNT = 6;
 const STRENGTH_LABELS = ['not mapped', '1, slight', '2, moderate', '3, substantial'];
 
 interface MappingCardProps {
@@ -54,9 +55,14 @@ export function MappingCard({
   return (
     <ChartCard
       title="CO–PO mapping"
+      subtitle={
+        programmeOutcomes.length > VISIBLE_COLUMN_COUNT
+          ? `Swipe for all ${programmeOutcomes.length}`
+          : undefined
+      }
       trailing={isEditable && <Text variant="caption">Tap a cell: 0 to 3</Text>}
       action={{
-        label: `What the ${programmeOutcomes.length} columns mean`,
+        label: 'What each PO means',
         icon: 'list',
         onPress: () => setIsKeyOpen(true),
       }}

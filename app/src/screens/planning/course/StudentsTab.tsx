@@ -6,6 +6,7 @@ import { matchesStudent } from '@sopan/domain/records/marksView';
 import { type ScoredStudent, scoreStudent } from '@sopan/domain/reports/studentCourseResult';
 import { getAttendancePct, isAttendanceShort } from '@sopan/domain/scoring/attendance';
 import { getMarksPct } from '@sopan/domain/scoring/marksTotals';
+import { formatList } from '@sopan/domain/text';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 
@@ -16,6 +17,7 @@ import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
 import { Row, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { mapResult } from '../../../hooks/readResult';
 import { useCourseStudents } from '../../../hooks/useCourseData';
 import { useSession } from '../../../hooks/useSession';
@@ -108,6 +110,8 @@ export function StudentsTab({ course, plan }: PlanData): ReactElement {
     label: 'Enrol students',
     onPress: () => navigation.navigate('CourseAdministration', { courseId: course.id }),
   };
+  const facultyNames = formatList(course.faculty.map(({ name }) => name));
+  const facultyText = facultyNames && `Taught by ${facultyNames}. `;
   const hasStudents = course.studentCount > 0;
   return (
     <List
@@ -127,6 +131,7 @@ export function StudentsTab({ course, plan }: PlanData): ReactElement {
               placeholder="Name or roll number"
             />
             <FilterChips options={filterOptions} value={filterLabel} onChange={setFilterLabel} />
+            <Text variant="caption">{`${facultyText}Percentages are of the marks so far.`}</Text>
           </Stack>
         )
       }

@@ -57,8 +57,10 @@ export function useMappingDraft({ course, plan }: PlanData): MappingDraft {
       if (isPending) return;
       playHaptic('selection');
       const cell = { coId: outcome.id, poId, strength: NEXT_STRENGTH[getStrength(outcome, poId)] };
+      const otherCells = draftCells.filter((other) => other !== findCell(outcome, poId));
+      const isStored = cell.strength === (outcome.strengthByPoId[poId] ?? 0);
       setIsSaved(false);
-      setDraftCells([...draftCells.filter((other) => other !== findCell(outcome, poId)), cell]);
+      setDraftCells(isStored ? otherCells : [...otherCells, cell]);
     },
     save: async () =>
       setIsSaved((await execute({ courseId: course.id, cells: changedCells })).isOk),

@@ -20,7 +20,7 @@ import { OutcomeSheet } from '../course/OutcomeSheet';
 import { PendingEditsBanner } from '../PlanBanners';
 import { type AssessmentData, usePendingEditCount } from '../usePlanData';
 import { ColumnSheet } from './ColumnSheet';
-import { ChangeRow, ColumnRow, ValidationErrorRow } from './PreviewRows';
+import { ColumnRow, StudentChangesRow, ValidationErrorRow } from './PreviewRows';
 import { PreviewSummary } from './PreviewSummary';
 import { useImportPreview } from './useImportPreview';
 
@@ -163,9 +163,9 @@ export function ImportPreviewScreen({
       )}
       {tab === 'changes' && (
         <List
-          result={createReadyResult(changes)}
-          getKey={({ student, itemLabel }) => `${student.studentId} ${itemLabel}`}
-          renderItem={(change) => <ChangeRow change={change} />}
+          result={createReadyResult(editor.preview.changedStudents)}
+          getKey={({ student }) => student.studentId}
+          renderItem={(studentChanges) => <StudentChangesRow {...studentChanges} />}
           empty={{
             icon: 'checkmark-done',
             title: 'Nothing would change',

@@ -1,91 +1,34 @@
-import type { Assessment, Course } from '@sopan/domain/courses/types';
-import type { ExportFormat, FileLink } from '@sopan/domain/files/types';
-import type { RoundingMode } from '@sopan/domain/marksTransfer/commands';
-import {
-  computeInternalMarks,
-  scaleInternalMarks,
-} from '@sopan/domain/marksTransfer/internalMarks';
-import { formatMarks, roundTo } from '@sopan/domain/numbers';
-import { formatCount, formatList } from '@sopan/domain/text';
-import { type ReactElement, useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
+import { formatCount } from '@sopan/domain/text';
+import { type ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
 import { Card, HeroCard } from '../../../components/Card';
-import type { Option } from '../../../components/Chip';
-import { EmptyState } from '../../../components/EmptyState';
 import { ChipsField } from '../../../components/form/ChoiceFields';
-import { FormFooter } from '../../../components/form/FormStatus';
-import { NumberField } from '../../../components/form/NumberField';
 import { useCommandForm } from '../../../components/form/useCommandForm';
-import { ListRow } from '../../../components/ListRow';
 import { Metric } from '../../../components/Metric';
-import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
-import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
-import { combineResults } from '../../../hooks/readResult';
-import { useFiles } from '../../../hooks/useFiles';
-import { useSession } from '../../../hooks/useSession';
 import type { RouteProps } from '../../../navigation/types';
-import { PendingEditsBanner } from '../PlanBanners';
 import { ScreenLoader } from '../ScreenLoader';
-import {
-  type MarksData,
-  type PlanData,
-  useMarksData,
-  usePendingEditCount,
-  usePlanData,
-} from '../usePlanData';
-
-const PREVIEW_STUDENT_COUNT = 5;
-
-const FORMAT_OPTIONS: Option<ExportFormat>[] = [
-  { value: 'xlsx', label: 'Excel' },
-  { value: 'csv', label: 'CSV' },
-];
+import { type AssessmentData, useAssessmentData } from '../usePlanData';
+import { ExportFooter, FORMAT_OPTIONS, useExportOptions } from './exportForm';
 
 const CONTENT_OPTIONS = [
   { value: true, label: 'With marks' },
   { value: false, label: 'Empty template' },
 ];
 
-const ROUNDING_OPTIONS: Option<RoundingMode>[] = [
-  { value: 'nearest', label: 'Nearest mark' },
-  { value: 'up', label: 'Always up' },
-  { value: 'none', label: 'Two decimals' },
-];
-
-/** The options that both export forms share: hand the file over, but only once every edit is stored. */
-function useExportOptions(courseId: string): {
-  pendingEditCount: number;
-  formOptions: { shouldSubmit: () => boolean; onSuccess: (link: FileLink) => void };
-} {
-  const { shareFile } = useFiles();
-  const pendingEditCount = usePendingEditCount(courseId);
-  return {
-    pendingEditCount,
-    formOptions: {
-      shouldSubmit: () => pendingEditCount === 0,
-      onSuccess: (link) => void shareFile(link),
-    },
-  };
-}
-
 function SheetExport({
   course,
   assessment,
-}: {
-  course: Course;
-  assessment: Assessment;
-}): ReactElement {
-  const { pendingEditCount, formOptions } = useExportOptions(course.id);
+  isTemplate,
+}: AssessmentData & { isTemplate: boolean }): ReactElement {
+  const formOptions = useExportOptions(course.id);
   const form = useCommandForm('exportMarksSheet', {
     ...formOptions,
     defaultValues: {
       courseId: course.id,
       assessmentId: assessment.id,
-      includesMarks: true,
+      includesMarks: !isTemplate,
       format: 'xlsx',
     },
   });
@@ -93,12 +36,7 @@ function SheetExport({
     <Screen
       title="Export marks"
       subtitle={`${course.code} · ${assessment.name}`}
-      footer={
-        <>
-          <PendingEditsBanner editCount={pendingEditCount} />
-          <FormFooter form={form} submitLabel="Export and share" />
-        </>
-      }
+      footer={<ExportFooter courseId={course.id} form={form} />}
     >
       <HeroCard>
         <Metric
@@ -129,122 +67,13 @@ function SheetExport({
   );
 }
 
-function InternalMarksExport({
-  course,
-  plan,
-  roster,
-  records,
-}: PlanData & MarksData): ReactElement {
-  const { settings } = useSession().institution;
-  const { pendingEditCount, formOptions } = useExportOptions(course.id);
-  const { includedAssessments, pendingAssessments, students, weightPct } = useMemo(
-    () => computeInternalMarks({ course, plan, settings, roster, records }),
-    [course, plan, settings, roster, records],
-  );
-  const form = useCommandForm('exportInternalMarks', {
-    ...formOptions,
-    defaultValues: {
-      courseId: course.id,
-      scaledMaxMarks: roundTo(weightPct, 2),
-      rounding: 'nearest',
-      format: 'xlsx',
-    },
-  });
-  const { control } = form;
-  const [scaledMaxMarks, rounding] = useWatch({ control, name: ['scaledMaxMarks', 'rounding'] });
-  const incompleteNames = students
-    .filter(({ internalPct }) => internalPct === null)
-    .map(({ enrolment }) => enrolment.name);
-  const header = { title: 'Internal marks', subtitle: `${course.code} · ${course.title}` };
-
-  if (includedAssessments.length === 0) {
-    return (
-      <Screen {...header}>
-        <EmptyState
-          icon="calculator"
-          title="No internal marks yet"
-          message="Enter the marks of a test, assignment or lab that has a weight."
-        />
-      </Screen>
-    );
-  }
-  return (
-    <Screen
-      {...header}
-      footer={
-        <>
-          <PendingEditsBanner editCount={pendingEditCount} />
-          <FormFooter form={form} submitLabel="Export and share" />
-        </>
-      }
-    >
-      <HeroCard>
-        <Metric
-          label="Totals ready"
-          value={String(students.length - incompleteNames.length)}
-          suffix={`of ${formatCount(students.length, 'student')}`}
-        />
-        <Text variant="secondary">{`Weighted from ${formatList(includedAssessments.map(({ name }) => name))}. Absent counts as 0.`}</Text>
-      </HeroCard>
-      {pendingAssessments.length > 0 && (
-        <Banner
-          tone="warning"
-          title="Left out, with no marks yet"
-          message={formatList(pendingAssessments.map(({ name }) => name))}
-        />
-      )}
-      {incompleteNames.length > 0 && (
-        <Banner
-          tone="warning"
-          title={`Marks are missing for ${formatCount(incompleteNames.length, 'student')}`}
-          message={`The total stays blank for ${formatList(incompleteNames, 3)}.`}
-        />
-      )}
-      <Card>
-        <NumberField
-          control={control}
-          name="scaledMaxMarks"
-          label="Scale the total to"
-          suffix="marks"
-          isDecimal
-        />
-        <ChipsField control={control} name="rounding" label="Rounding" options={ROUNDING_OPTIONS} />
-        <ChipsField control={control} name="format" label="File type" options={FORMAT_OPTIONS} />
-      </Card>
-      <SectionHeader title="First rows" />
-      <RowGroup>
-        {students.slice(0, PREVIEW_STUDENT_COUNT).map(({ enrolment, internalPct }) => (
-          <ListRow
-            key={enrolment.studentId}
-            title={enrolment.name}
-            subtitle={enrolment.rollNumber}
-            value={
-              internalPct !== null && scaledMaxMarks > 0
-                ? `${formatMarks(scaleInternalMarks(internalPct, { scaledMaxMarks, rounding }))} of ${formatMarks(scaledMaxMarks)}`
-                : '–'
-            }
-          />
-        ))}
-      </RowGroup>
-    </Screen>
-  );
-}
-
 export function MarksExportScreen({ route: { params } }: RouteProps<'MarksExport'>): ReactElement {
-  const result = combineResults({
-    planData: usePlanData(params.courseId),
-    marksData: useMarksData(params.courseId),
-  });
   return (
-    <ScreenLoader title="Export marks" result={result}>
-      {({ planData, marksData }) => {
-        const assessment = planData.plan.assessments.find(({ id }) => id === params.assessmentId);
-        return assessment ? (
-          <SheetExport course={planData.course} assessment={assessment} />
-        ) : (
-          <InternalMarksExport {...planData} {...marksData} />
-        );
-      }}
+    <ScreenLoader
+      title="Export marks"
+      result={useAssessmentData(params.courseId, params.assessmentId)}
+    >
+      {(data) => <SheetExport {...data} isTemplate={params.isTemplate ?? false} />}
     </ScreenLoader>
   );
 }

@@ -122,7 +122,7 @@ function MarksImport({ data }: { data: AssessmentData }): ReactElement {
             tone="success"
             title="Get a template"
             subtitle="With this class and these questions"
-            onPress={() => navigation.navigate('MarksExport', key)}
+            onPress={() => navigation.navigate('MarksExport', { ...key, isTemplate: true })}
           />
         )}
       </RowGroup>

@@ -1,6 +1,6 @@
 import type { CourseOutcome } from '@sopan/domain/courses/types';
 import { getColumnLetter } from '@sopan/domain/files/columns';
-import type { MarkChange } from '@sopan/domain/marksTransfer/importChanges';
+import type { MarkChange, StudentChanges } from '@sopan/domain/marksTransfer/importChanges';
 import type { ImportColumn, ItemDraft } from '@sopan/domain/marksTransfer/importColumns';
 import { listDraftGaps } from '@sopan/domain/marksTransfer/importPreview';
 import type { ColumnRole, ValidationError } from '@sopan/domain/marksTransfer/types';
@@ -13,7 +13,9 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../../components/Badge';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
+import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme/tokens';
 import { describeItemTags, formatMarkCount } from '../planText';
 
 const ROLE_DESCRIPTIONS: Record<ColumnRole, string> = {
@@ -79,27 +81,22 @@ export function ColumnRow({ column, drafts, outcomes, onPress }: ColumnRowProps)
   );
 }
 
-export function ChangeRow({
-  change: { student, itemLabel, oldValue, newValue },
-}: {
-  change: MarkChange;
-}): ReactElement {
+function ChangeBadge({ itemLabel, oldValue, newValue }: MarkChange): ReactElement {
   const newText = formatCellValue(itemLabel, newValue);
+  if (oldValue === null) return <Badge label={`${itemLabel}: ${newText}`} tone="success" />;
+  const label = `${itemLabel}: ${formatCellValue(itemLabel, oldValue)} → ${newText}`;
+  return <Badge label={label} tone={newValue === null ? 'danger' : 'warning'} />;
+}
+
+export function StudentChangesRow({ student, changes }: StudentChanges): ReactElement {
   return (
-    <ListRow
-      title={student.name}
-      subtitle={`${student.rollNumber} · ${itemLabel}`}
-      trailing={
-        oldValue === null ? (
-          <Badge label={newText} tone="success" />
-        ) : (
-          <Badge
-            label={`${formatCellValue(itemLabel, oldValue)} → ${newText}`}
-            tone={newValue === null ? 'danger' : 'warning'}
-          />
-        )
-      }
-    />
+    <ListRow title={student.name} subtitle={student.rollNumber}>
+      <Row wraps gap={spacing.xs}>
+        {changes.map((change) => (
+          <ChangeBadge key={change.itemLabel} {...change} />
+        ))}
+      </Row>
+    </ListRow>
   );
 }
 

@@ -103,7 +103,7 @@ export function PreviewSummary({
       {!problem && missingLabels.length + missingStudents.length > 0 && (
         <Banner
           tone="neutral"
-          title="Not in the sheet, so left as they are"
+          title="Nothing to import for these, so they stay as they are"
           message={[
             formatList(missingLabels),
             formatList(
@@ -120,7 +120,7 @@ export function PreviewSummary({
           {blankedCount > 0 && (
             <ListRow
               title={`Erase ${formatCount(blankedCount, 'saved mark')}`}
-              subtitle={`Blank in the sheet. ${editor.erasesBlanks ? 'They will be erased.' : 'They are kept unless you switch this on.'}`}
+              subtitle={`Blank in the sheet. ${editor.erasesBlanks ? 'Importing erases what is saved.' : 'What is saved stays unless you switch this on.'}`}
               trailing={
                 <Switch
                   label="Erase marks that are blank in the sheet"
