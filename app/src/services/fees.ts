@@ -94,7 +94,10 @@ export function describeOverdueDues(
   if (programmeId !== null) where.push(['programmeId', '==', programmeId]);
   return describeQuery(feeDueCollection.getPath(institutionId), {
     where,
-    orderBy: [['dueDate', 'asc']],
+    orderBy: [
+      ['dueDate', 'asc'],
+      ['rollNumber', 'asc'],
+    ],
     limit: PAGE_SIZE,
   });
 }

@@ -91,6 +91,7 @@ export const scenes: Scene[] = [
     ...studentFees,
     steps: async (page) => {
       await pressButtons('Record payment')(page);
+      await page.getByLabel('Amount').click();
       await page.getByLabel('Amount').fill('7,000');
       await pressButtons('Record and issue receipt')(page);
       await page.getByText(/is left on this due/).waitFor();

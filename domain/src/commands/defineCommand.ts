@@ -14,6 +14,8 @@ export interface CommandOptions<Schema extends AnyObjectSchema> {
    * nothing. False suits commands that only read, and those that must leave no trace of the caller.
    */
   storesResult?: false;
+  /** For commands that write a shared counter: a server instance runs one queue's commands in turn. */
+  queueName?: string;
 }
 
 export interface CommandDefinition<

@@ -44,6 +44,7 @@ export type RevenueReport = (typeof REVENUE_REPORTS)[number];
 
 const adminOptions = { roles: ['admin'], moduleName: 'fees' } as const;
 const adminReadOptions = { ...adminOptions, storesResult: false } as const;
+const receiptOptions = { ...adminOptions, queueName: 'receipts' } as const;
 const format = yup.string().required().oneOf(EXPORT_FORMATS);
 
 export const feesCommands = {
@@ -86,7 +87,7 @@ export const feesCommands = {
     schema: yup.object({ dueId: idSchema, reason: reasonSchema }),
   }),
 
-  recordPayment: defineCommand<ReceiptReference>()({ ...adminOptions, schema: paymentSchema }),
+  recordPayment: defineCommand<ReceiptReference>()({ ...receiptOptions, schema: paymentSchema }),
   reversePayment: defineCommand()({
     ...adminOptions,
     schema: yup.object({ paymentId: idSchema, reason: reasonSchema }),
@@ -103,7 +104,7 @@ export const feesCommands = {
     schema: claimSchema,
   }),
   confirmPaymentClaim: defineCommand<ReceiptReference>()({
-    ...adminOptions,
+    ...receiptOptions,
     schema: paymentSchema.pick(['allowsUsedReference']).shape({ claimId: idSchema }),
   }),
   declinePaymentClaim: defineCommand()({

@@ -14,6 +14,7 @@ import type { Dependencies } from '../dependencies';
 import { commandHandlers } from '../features';
 import { getDigest } from '../hashing';
 import { authorizeCaller } from './authorizeCaller';
+import { runInQueue } from './runInQueue';
 import { runOnce } from './storedResults';
 import type { CommandContext } from './types';
 
@@ -51,28 +52,31 @@ export async function dispatchCommand(
   const input: unknown = validateInput(definition.schema, request.input);
   const handleCommand = commandHandlers[commandName] as UntypedHandler;
 
-  return getFirestore().runTransaction(
-    (transaction) => {
-      const now = dependencies.getNow();
-      const context: CommandContext = {
-        ...caller,
-        dependencies,
-        transaction,
-        userId,
-        now,
-        today: getCalendarDate(now, caller.institution.timeZone),
-        recordAudit: (category, summary) => {
-          const id = createId();
-          const actor = { id: caller.actor.id, name: caller.actor.name };
-          const path = auditEntryCollection.getDocumentPath(institutionId, id);
-          const entry = { id, category, summary, commandName, actor, createdAt: now };
-          transaction.create(getReference(path), entry);
-        },
-      };
-      if (definition.storesResult === false) return handleCommand(context, input);
-      const requestDigest = getDigest([commandName, input]);
-      return runOnce(context, { requestId, requestDigest }, () => handleCommand(context, input));
-    },
-    { maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT },
-  );
+  const runTransaction = (): Promise<unknown> =>
+    getFirestore().runTransaction(
+      (transaction) => {
+        const now = dependencies.getNow();
+        const context: CommandContext = {
+          ...caller,
+          dependencies,
+          transaction,
+          userId,
+          now,
+          today: getCalendarDate(now, caller.institution.timeZone),
+          recordAudit: (category, summary) => {
+            const id = createId();
+            const actor = { id: caller.actor.id, name: caller.actor.name };
+            const path = auditEntryCollection.getDocumentPath(institutionId, id);
+            const entry = { id, category, summary, commandName, actor, createdAt: now };
+            transaction.create(getReference(path), entry);
+          },
+        };
+        if (definition.storesResult === false) return handleCommand(context, input);
+        const requestDigest = getDigest([commandName, input]);
+        return runOnce(context, { requestId, requestDigest }, () => handleCommand(context, input));
+      },
+      { maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT },
+    );
+  const { queueName } = definition;
+  return queueName ? runInQueue(`${institutionId}/${queueName}`, runTransaction) : runTransaction();
 }

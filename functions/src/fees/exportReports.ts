@@ -126,7 +126,7 @@ export async function exportOverdueDues(
   { dependencies, institution, today }: CommandContext,
   { academicYear, programmeId, format }: CommandInput<'exportOverdueDues'>,
 ): Promise<FileLink> {
-  let query = queryOverdueDues(institution.id, today);
+  let query = queryOverdueDues(institution.id, today).orderBy('dueDate').orderBy('rollNumber');
   if (academicYear !== null) query = query.where('academicYear', '==', academicYear);
   if (programmeId !== null) query = query.where('programmeId', '==', programmeId);
   const [{ docs }, programmes] = await Promise.all([query.get(), readProgrammes(institution.id)]);

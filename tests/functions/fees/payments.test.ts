@@ -51,9 +51,17 @@ test('of two admins who each record 4,000 on 6,000 at once, one is refused', asy
   expect(getRemainingPaise(await readDue(college, due))).toBe(toPaise(2000));
 });
 
-test.each([10, 50])(
-  '%i concurrent payments and an invalid one get consecutive receipts',
-  async (paymentCount) => {
+const dispatchInProcess: typeof runCommand = (member, commandName, input) =>
+  dispatchCommandAs(createTestDependencies(), member, commandName, input);
+
+// The emulator spreads calls over a few instances, which contend for the counter. In this process
+// all 50 overlap, as they do on one production instance.
+test.each([
+  { paymentCount: 10, sendCommand: runCommand },
+  { paymentCount: 50, sendCommand: dispatchInProcess },
+])(
+  '$paymentCount concurrent payments and an invalid one get consecutive receipts',
+  async ({ paymentCount, sendCommand }) => {
     const largeCollege = await createCollege({ studentCount: paymentCount });
     const feeHeadId = await createFeeHead(largeCollege);
     const inputs = [];
@@ -63,12 +71,8 @@ test.each([10, 50])(
       if (student === largeCollege.student) inputs.push(buildPayment(largeCollege, due, 10_001));
     }
 
-    // In this process, because the emulator runs only a few invocations at a time.
-    const dependencies = createTestDependencies();
     const outcomes = await Promise.allSettled(
-      inputs.map((input) =>
-        dispatchCommandAs(dependencies, largeCollege.admin, 'recordPayment', input),
-      ),
+      inputs.map((input) => sendCommand(largeCollege.admin, 'recordPayment', input)),
     );
 
     expect(outcomes.filter(({ status }) => status === 'rejected')).toMatchObject([

@@ -75,11 +75,8 @@ export function DuesPlanFields({ form }: { form: SubmitForm<DuesPlan> }): ReactE
           key={index}
           control={control}
           name={`dueDates.${index}`}
-          label={
-            hasInstalments
-              ? `Instalment ${index + 1} · ${formatRupees(instalment.amountPaise)}`
-              : 'Due date'
-          }
+          label={hasInstalments ? `Instalment ${index + 1} due date` : 'Due date'}
+          hint={hasInstalments && amountPaise ? formatRupees(instalment.amountPaise) : undefined}
         />
       ))}
       <Row wraps>

@@ -14,6 +14,7 @@ import { ExportButton } from '../../../components/ExportButton';
 import { Loaded, PendingState } from '../../../components/ReadStates';
 import { Screen } from '../../../components/Screen';
 import { StatTile, TileRow } from '../../../components/StatTile';
+import { Text } from '../../../components/Text';
 import { combineResults } from '../../../hooks/readResult';
 import { useProgrammes } from '../../../hooks/useProgrammes';
 import { useQuery } from '../../../hooks/useRead';
@@ -45,21 +46,18 @@ function YearReport({ revenue }: { revenue: YearRevenue }): ReactElement {
     <>
       <CollectionHero revenue={revenue} />
       <TileRow>
+        <StatTile title="Outstanding" subtitle="Overdue included">
+          <Text variant="figure">{formatCompactRupees(outstandingPaise)}</Text>
+        </StatTile>
         <StatTile
-          icon="hourglass"
-          tone="warning"
-          value={formatCompactRupees(outstandingPaise)}
-          title="Outstanding"
-          subtitle="Overdue included"
-        />
-        <StatTile
-          icon="alert-circle"
-          tone="danger"
-          value={formatCompactRupees(overduePaise)}
           title="Overdue"
           subtitle="See who is late"
           onPress={() => navigation.navigate('OverdueDues', { academicYear })}
-        />
+        >
+          <Text variant="figure" tone={overduePaise > 0 ? 'danger' : 'success'}>
+            {formatCompactRupees(overduePaise)}
+          </Text>
+        </StatTile>
       </TileRow>
       <MonthlyCollectionCard revenue={revenue} />
       <RevenueBreakdown

@@ -47,7 +47,7 @@ export function MonthlyCollectionCard({ revenue }: { revenue: YearRevenue }): Re
     >
       <TargetBars
         bars={months.map(({ month, collectedPaise }) => ({
-          label: formatDate(month, 'MMM yy'),
+          label: formatDate(month, 'MMM yyyy'),
           valuePct: (100 * collectedPaise) / peak.collectedPaise,
           valueLabel: formatCompactRupees(collectedPaise),
           tone: month === peak.month ? 'success' : 'primary',

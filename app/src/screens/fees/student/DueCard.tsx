@@ -70,6 +70,7 @@ function listWaiverNotes({ waivers }: FeeDue): ReactElement[] {
 export function DueCard({ due, onAction }: DueProps): ReactElement {
   const { today } = useSession();
   const remainingPaise = getRemainingPaise(due);
+  const isLate = isOverdue(due, today);
   const lateDays = formatCount(countDaysBetween(due.dueDate, today), 'day');
   return (
     <Card gap={8}>
@@ -78,7 +79,11 @@ export function DueCard({ due, onAction }: DueProps): ReactElement {
           <Text variant="rowTitle">{due.title}</Text>
           <Text variant="caption">{`${formatAcademicYear(due.academicYear)} · due ${formatDate(due.dueDate)}`}</Text>
         </Stack>
-        <Badge label={DUE_STATUS_LABELS[due.status]} tone={STATUS_TONES[due.status]} />
+        {isLate && due.status === 'open' ? (
+          <Badge label="Overdue" tone="danger" />
+        ) : (
+          <Badge label={DUE_STATUS_LABELS[due.status]} tone={STATUS_TONES[due.status]} />
+        )}
         <DueMenu due={due} onAction={onAction} />
       </Row>
       <Metric
@@ -89,9 +94,7 @@ export function DueCard({ due, onAction }: DueProps): ReactElement {
         valuePct={getPercentage(due.amountPaise - remainingPaise, due.amountPaise)}
         tone="success"
       />
-      {isOverdue(due, today) && (
-        <Text variant="label" tone="danger">{`Overdue by ${lateDays}`}</Text>
-      )}
+      {isLate && <Text variant="label" tone="danger">{`${lateDays} late`}</Text>}
       {listWaiverNotes(due)}
     </Card>
   );

@@ -109,7 +109,6 @@ export function PaymentSheet({ studentId, dues, onClose }: PaymentSheetProps): R
   return (
     <FormSheet
       title="Record payment"
-      subtitle={dues.length === 1 ? dues[0]?.title : undefined}
       form={form}
       submitLabel={isAdmin ? 'Record and issue receipt' : 'Send to the college'}
       onClose={onClose}
@@ -118,7 +117,12 @@ export function PaymentSheet({ studentId, dues, onClose }: PaymentSheetProps): R
         <Banner message="Record a payment you have already made. The college checks it and then issues the receipt." />
       )}
       {dues.length > 1 && <DuesField form={form} dues={dues} />}
-      <AmountField control={control} name="amountPaise" label="Amount" />
+      <AmountField
+        control={control}
+        name="amountPaise"
+        label="Amount"
+        hint={dues.length === 1 ? `Towards ${dues[0]?.title}` : undefined}
+      />
       <ChipsField control={control} name="method" label="Method" options={METHOD_OPTIONS} />
       <TextField
         control={control}
