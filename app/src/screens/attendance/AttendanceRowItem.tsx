@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import type { AttendanceRow } from './useSessionDraft';
@@ -27,7 +26,6 @@ export function AttendanceRowItem({
   const badge = ATTENDANCE_BADGES[row.value ?? 'unmarked'];
   return (
     <ListRow
-      leading={<Avatar name={name} />}
       title={name}
       subtitle={rollNumber}
       trailing={<Badge {...badge} />}

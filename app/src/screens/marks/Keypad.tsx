@@ -30,6 +30,7 @@ const SPOKEN_LABELS = { ...WORD_LABELS, '.': 'Decimal point', backspace: 'Delete
 const KEY_GAP = 6;
 const TALL_KEY_HEIGHT = 50;
 const MIN_TALL_WINDOW_HEIGHT = 760;
+const MIN_WIDE_WINDOW_WIDTH = 350;
 
 interface KeyProps {
   keyName: KeypadKey;
@@ -55,8 +56,10 @@ function Key({ keyName, height, onKey }: KeyProps): ReactElement {
         <Icon name="backspace-outline" size={22} />
       ) : (
         <Text
-          variant={word ? 'rowTitle' : 'figure'}
+          variant={word ? 'body' : 'figure'}
           weight="semibold"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
           style={isNext && { color: colors.onPrimary }}
         >
@@ -64,6 +67,30 @@ function Key({ keyName, height, onKey }: KeyProps): ReactElement {
         </Text>
       )}
     </Touchable>
+  );
+}
+
+interface DirectionToggleProps {
+  direction: Direction;
+  onChange: (direction: Direction) => void;
+}
+
+/** Only an arrow on a narrow phone, to leave room for the student's name. */
+function DirectionToggle({ direction, onChange }: DirectionToggleProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isAcross = direction === 'across';
+  const icon = isAcross ? 'arrow-forward' : 'arrow-down';
+  const label = `Next moves ${direction}`;
+  const onPress = (): void => onChange(isAcross ? 'down' : 'across');
+  return width / fontScale < MIN_WIDE_WINDOW_WIDTH ? (
+    <IconButton icon={icon} label={label} onPress={onPress} />
+  ) : (
+    <Chip
+      label={isAcross ? 'Across' : 'Down'}
+      icon={icon}
+      accessibilityLabel={label}
+      onPress={onPress}
+    />
   );
 }
 
@@ -83,7 +110,6 @@ export function Keypad(props: KeypadProps): ReactElement {
   const { surface, border } = useColors();
   const paddingBottom = Math.max(useBottomInset(), spacing.sm);
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
-  const isAcross = direction === 'across';
   return (
     <View style={[styles.keypad, { backgroundColor: surface, borderColor: border, paddingBottom }]}>
       <Row gap={0} style={styles.bar}>
@@ -104,12 +130,7 @@ export function Keypad(props: KeypadProps): ReactElement {
           )}
         </Stack>
         {onChangeDirection && !errorMessage && (
-          <Chip
-            label={isAcross ? 'Across' : 'Down'}
-            icon={isAcross ? 'arrow-forward' : 'arrow-down'}
-            accessibilityLabel={`Next moves ${direction}`}
-            onPress={() => onChangeDirection(isAcross ? 'down' : 'across')}
-          />
+          <DirectionToggle direction={direction} onChange={onChangeDirection} />
         )}
         <IconButton
           icon="arrow-undo-outline"

@@ -19,8 +19,6 @@ export function PendingCard({ record }: { record: QueuedRecord }): ReactElement 
   return (
     <Card gap={spacing.sm}>
       <ListRow
-        icon="time"
-        tone="warning"
         title={record.studentLabel}
         subtitle={record.courseLabel}
         trailing={
