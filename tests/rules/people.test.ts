@@ -232,6 +232,7 @@ describe('server-only documents', () => {
   test.each([
     'institutions/{id}/accessGrants',
     'institutions/{id}/commandResults',
+    'institutions/{id}/memberKeys',
     'institutions/{id}/membershipChanges',
     'signInCodes',
     'signInRequests',

@@ -27,11 +27,11 @@ export function readGrant({ institutionId, userId }: Member): Promise<AccessGran
 }
 
 /** By default a student without an e-mail. */
-export async function invitePerson(
-  { admin, programme, institutionId }: College,
+export function buildInvitation(
+  { programme }: College,
   fields: Partial<CommandInput<'invitePerson'>> = {},
-): Promise<Membership> {
-  const { membershipId } = await runCommand(admin, 'invitePerson', {
+): CommandInput<'invitePerson'> {
+  return {
     role: 'student',
     name: 'Gautam Das',
     email: null,
@@ -42,8 +42,16 @@ export async function invitePerson(
     mentorId: null,
     childId: null,
     ...fields,
-  });
-  return readMembership({ institutionId, id: membershipId });
+  };
+}
+
+export async function invitePerson(
+  college: College,
+  fields: Partial<CommandInput<'invitePerson'>> = {},
+): Promise<Membership> {
+  const input = buildInvitation(college, fields);
+  const { membershipId } = await runCommand(college.admin, 'invitePerson', input);
+  return readMembership({ institutionId: college.institutionId, id: membershipId });
 }
 
 export function updatePerson(

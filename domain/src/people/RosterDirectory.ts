@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { applyEdits, findLinkLimitMessage, getLinkedIds, type MembershipEdit } from './links';
+import { getEmailKey, getMemberKeys, getRollNumberKey } from './memberKeys';
 import type { Membership, Role } from './types';
 
 /** The memberships that a roster refers to, as they stand after each planned row. */
@@ -14,11 +15,11 @@ export class RosterDirectory {
   }
 
   findByRollNumber(rollNumber: string | null): Membership | undefined {
-    return this.findByKey(`rollNumber ${rollNumber}`);
+    return this.findByKey(getRollNumberKey(rollNumber));
   }
 
   findByEmail(role: Role, email: string | null): Membership | undefined {
-    return this.findByKey(`${role} ${email}`);
+    return this.findByKey(getEmailKey(role, email));
   }
 
   /** Applies all of `memberships`, or none and returns the message of the limit that they exceed. */
@@ -46,16 +47,15 @@ export class RosterDirectory {
     return [...this.editById.values()];
   }
 
-  private findByKey(key: string): Membership | undefined {
-    return this.membershipById.get(this.idByKey.get(key) ?? '');
+  private findByKey(key: string | null): Membership | undefined {
+    const id = key && this.idByKey.get(key);
+    return id ? this.membershipById.get(id) : undefined;
   }
 
   private indexMembership(membership: Membership): void {
-    const { id, role, email, rollNumber } = membership;
-    const previousEmail = this.membershipById.get(id)?.email;
-    if (previousEmail) this.idByKey.delete(`${role} ${previousEmail}`);
-    if (email !== null) this.idByKey.set(`${role} ${email}`, id);
-    if (rollNumber !== null) this.idByKey.set(`rollNumber ${rollNumber}`, id);
-    this.membershipById.set(id, membership);
+    const previous = this.membershipById.get(membership.id);
+    if (previous) getMemberKeys(previous).forEach((key) => this.idByKey.delete(key));
+    getMemberKeys(membership).forEach((key) => this.idByKey.set(key, membership.id));
+    this.membershipById.set(membership.id, membership);
   }
 }

@@ -1,6 +1,7 @@
 import { compact, uniqBy, upperFirst } from 'es-toolkit';
 
 import { type MembershipEdit, toPersonReference } from './links';
+import { getEmailKey, getMemberKeys } from './memberKeys';
 import { changeEmail, describeChanges, formatPerson } from './memberships';
 import { RosterDirectory } from './RosterDirectory';
 import type { ResolvedRosterRow, RosterRowOutcome } from './rosterTypes';
@@ -110,9 +111,18 @@ function applyRow(row: ResolvedRosterRow, context: PlanContext): RosterRowOutcom
   return { ...outcome, status, description: identifiers.join(' · ') };
 }
 
+/** The keys of every member whom `rows` name. */
+export function listRosterKeys(rows: ResolvedRosterRow[]): (string | null)[] {
+  return rows.flatMap((row) => [
+    ...getMemberKeys(row),
+    getEmailKey('faculty', row.mentorEmail),
+    ...row.parents.map(({ email }) => getEmailKey('parent', email)),
+  ]);
+}
+
 /**
  * Matches a student by roll number and anyone else by role and e-mail, so that a rerun changes
- * nothing. `storedMemberships` must hold everyone with a roll number or e-mail that `rows` name.
+ * nothing. `storedMemberships` are the holders of `listRosterKeys(rows)`.
  * `outcomes` has the order of `rows`.
  */
 export function planRoster(

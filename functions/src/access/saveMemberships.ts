@@ -10,8 +10,7 @@ import { compact, isEqual, pick, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { createId, getReference, readDocuments } from '../database';
-import { queryByValues } from '../queryByValues';
-import { getMemberships } from './queryMemberships';
+import { writeMemberKeys } from './memberKeyIndex';
 import { writeCohortCounts } from './writeCohortCounts';
 
 /** An outbox entry; its trigger calls every feature's `onMembershipsChanged`. */
@@ -29,6 +28,18 @@ function getSharedFields(membership: Membership): object {
     ...pick(membership, ['name', 'rollNumber', 'programmeId', 'batch', 'section']),
     ...pick(membership, ['mentor', 'parentIds']),
   };
+}
+
+async function readHeldMemberships(
+  transaction: Transaction,
+  institutionId: string,
+  userIds: string[],
+): Promise<Membership[]> {
+  const grantPaths = userIds.map((id) => accessGrantCollection.getDocumentPath(institutionId, id));
+  const paths = compact(await readDocuments(transaction, grantPaths))
+    .flatMap(({ membershipIds }) => membershipIds)
+    .map((id) => membershipCollection.getDocumentPath(institutionId, id));
+  return compact(await readDocuments(transaction, paths));
 }
 
 function writeUserAccess(
@@ -70,12 +81,7 @@ export async function saveMemberships(
   );
   const previousVersions = await readDocuments(transaction, paths);
   const userIds = uniq(compact([...previousVersions, ...memberships].map((item) => item?.userId)));
-  const storedMemberships = await queryByValues(
-    transaction,
-    getMemberships(institutionId),
-    'userId',
-    userIds,
-  );
+  const storedMemberships = await readHeldMemberships(transaction, institutionId, userIds);
   const savedIds = new Set(memberships.map(({ id }) => id));
   const nextMemberships = [
     ...storedMemberships.filter(({ id }) => !savedIds.has(id)),
@@ -90,6 +96,7 @@ export async function saveMemberships(
   for (const userId of userIds) {
     writeUserAccess(transaction, { institutionId, userId }, storedMemberships, nextMemberships);
   }
+  writeMemberKeys(transaction, institutionId, compact(previousVersions), memberships);
   writeCohortCounts(transaction, institutionId, compact(previousVersions), memberships);
 
   const changedMemberships = memberships.filter((membership, index) => {

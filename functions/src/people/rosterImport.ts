@@ -1,7 +1,7 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import type { JobReference } from '@sopan/domain/jobs/types';
 import { parseRoster } from '@sopan/domain/people/parseRoster';
-import { planRoster } from '@sopan/domain/people/planRoster';
+import { listRosterKeys, planRoster } from '@sopan/domain/people/planRoster';
 import { resolveRoster } from '@sopan/domain/people/resolveRoster';
 import type {
   ResolvedRosterRow,
@@ -11,7 +11,9 @@ import type {
 import type { Membership } from '@sopan/domain/people/types';
 import { formatCount } from '@sopan/domain/text';
 import { countBy, sortBy } from 'es-toolkit';
+import { getFirestore } from 'firebase-admin/firestore';
 
+import { findMembersByKeys } from '../access/memberKeyIndex';
 import { getMemberships } from '../access/queryMemberships';
 import type { CommandContext } from '../commands/types';
 import { createNotFoundError } from '../database';
@@ -19,7 +21,6 @@ import { createTemporaryPath } from '../files/fileLinks';
 import { readWorksheets } from '../files/readWorksheets';
 import { readProgrammes } from '../institution/readProgrammes';
 import { startJob } from '../jobs/defineJob';
-import { readRosterMatches } from './readRosterMatches';
 import { createPlanOptions, hasNewAddress, rosterImportJob } from './rosterImportJob';
 
 async function readFaculty(institutionId: string): Promise<Membership[]> {
@@ -48,7 +49,11 @@ async function planImport(
     faculty: hasMentorNames ? await readFaculty(institution.id) : [],
   });
 
-  const stored = await readRosterMatches(null, institution.id, resolvedRows);
+  const stored = await findMembersByKeys(
+    getFirestore(),
+    institution.id,
+    listRosterKeys(resolvedRows),
+  );
   const options = createPlanOptions(institution.id, defaults, now);
   const { outcomes, edits } = planRoster(resolvedRows, stored, options);
   const faultyOutcomes = [...validationErrors, ...errors].map(

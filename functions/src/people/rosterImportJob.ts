@@ -1,7 +1,11 @@
 import { programmeCollection } from '@sopan/domain/institution/types';
 import type { MembershipEdit } from '@sopan/domain/people/links';
 import { buildMembership } from '@sopan/domain/people/memberships';
-import { planRoster, type RosterPlanOptions } from '@sopan/domain/people/planRoster';
+import {
+  listRosterKeys,
+  planRoster,
+  type RosterPlanOptions,
+} from '@sopan/domain/people/planRoster';
 import {
   type ResolvedRosterRow,
   ROSTER_IMPORT_JOB_KIND,
@@ -11,11 +15,11 @@ import type { RosterDefaults } from '@sopan/domain/people/schemas';
 import { compact, uniq } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { findMembersByKeys } from '../access/memberKeyIndex';
 import { saveMembershipEdits } from '../access/saveMembershipEdits';
 import { createId, requireDocument } from '../database';
 import { type JobContext, type JobDefinition, writeJob } from '../jobs/defineJob';
 import { invitationJob } from './invitationJob';
-import { readRosterMatches } from './readRosterMatches';
 
 /** With parents and their index entries, a step stays well below a commit's 10 MiB. */
 export const ROWS_PER_STEP = 100;
@@ -63,7 +67,7 @@ function importRows(
   rows: ResolvedRosterRow[],
 ): Promise<number> {
   return getFirestore().runTransaction(async (transaction) => {
-    const stored = await readRosterMatches(transaction, institution.id, rows);
+    const stored = await findMembersByKeys(transaction, institution.id, listRosterKeys(rows));
     const options = createPlanOptions(institution.id, defaults, dependencies.getNow());
     const { outcomes, edits } = planRoster(rows, stored, options);
     for (const programmeId of uniq(compact(edits.map(({ next }) => next.programmeId)))) {

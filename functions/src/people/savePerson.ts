@@ -2,6 +2,7 @@ import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import { RefusalError } from '@sopan/domain/errors';
 import { programmeCollection } from '@sopan/domain/institution/types';
 import { toPersonReference } from '@sopan/domain/people/links';
+import { getEmailKey, getRollNumberKey } from '@sopan/domain/people/memberKeys';
 import {
   buildMembership,
   changeEmail,
@@ -11,9 +12,9 @@ import {
 import type { PersonInput } from '@sopan/domain/people/schemas';
 import { type Membership, ROLE_LABELS } from '@sopan/domain/people/types';
 
+import { findMembersByKeys } from '../access/memberKeyIndex';
 import {
   createLastAdminError,
-  getMemberships,
   isLastAdmin,
   requireCurrentMember,
 } from '../access/queryMemberships';
@@ -29,14 +30,10 @@ async function assertUnique(
   membership: Membership,
   fieldName: 'email' | 'rollNumber',
 ): Promise<void> {
-  if (membership[fieldName] === null) return;
-  const { docs } = await transaction.get(
-    getMemberships(institution.id)
-      .where(fieldName, '==', membership[fieldName])
-      .where('role', '==', membership.role),
-  );
-  const holder = docs.find(({ id }) => id !== membership.id)?.data();
-  if (!holder) return;
+  const { id, role, email, rollNumber } = membership;
+  const key = fieldName === 'email' ? getEmailKey(role, email) : getRollNumberKey(rollNumber);
+  const [holder] = await findMembersByKeys(transaction, institution.id, [key]);
+  if (!holder || holder.id === id) return;
   const hint = holder.status === 'removed' ? ' They were removed, and you can restore them.' : '';
   const label = fieldName === 'email' ? 'e-mail' : 'roll number';
   throw new RefusalError('invalid-argument', `${fieldName} is held by membershipId=${holder.id}`, {

@@ -1,13 +1,21 @@
 import { auditEntryCollection } from '@sopan/domain/audit/types';
 import { cohortCollection, listPopulatedCohorts } from '@sopan/domain/people/cohorts';
 import { studentRecordCollection } from '@sopan/domain/records/types';
+import { noop } from 'es-toolkit';
 
 import { type College, createCollege, createEmail, createMember } from '../../support/college';
 import { getRefusal, runCommand } from '../../support/commands';
 import { createCourse, writeCells } from '../../support/courses';
 import { readStoredDocument, readStoredDocuments, waitForJob } from '../../support/database';
+import { createTestDependencies, dispatchCommandAs } from '../../support/dependencies';
 import { readMail, waitForMail } from '../../support/outbox';
-import { invitePerson, readGrant, readMembership, updatePerson } from '../../support/people';
+import {
+  buildInvitation,
+  invitePerson,
+  readGrant,
+  readMembership,
+  updatePerson,
+} from '../../support/people';
 
 let college: College;
 
@@ -76,6 +84,15 @@ describe('inviting', () => {
     await readMembership(person, ({ invitationStatus }) => invitationStatus === 'failed');
   });
 
+  test('saves the member while SMTP does not answer', async () => {
+    const dependencies = createTestDependencies({ mailer: { sendMail: () => new Promise(noop) } });
+    const input = buildInvitation(college, { email: createEmail() });
+
+    expect(await dispatchCommandAs(dependencies, college.admin, 'invitePerson', input)).toEqual({
+      membershipId: expect.any(String),
+    });
+  });
+
   test('resends one invitation', async () => {
     const { id, email } = await createMember(college, 'faculty', { invitationStatus: 'failed' });
     await runCommand(college.admin, 'sendInvitation', { membershipId: id });
@@ -106,6 +123,12 @@ describe('editing', () => {
     expect((await readGrant(newHolder))?.familyStudentIds).toEqual([student.id]);
     const path = studentRecordCollection.getDocumentPath(institutionId, course.id, student.id);
     expect((await readStoredDocument(path))?.cells.q1?.value).toBe(7);
+  });
+
+  test('a corrected roll number frees the earlier one', async () => {
+    await updatePerson(college, college.student, { rollNumber: 'CS101' });
+
+    expect((await invitePerson(college, { rollNumber: 'CS001' })).rollNumber).toBe('CS001');
   });
 
   test('a section change moves the student between the section counts', async () => {
