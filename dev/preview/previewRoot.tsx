@@ -21,6 +21,7 @@ const browserPush: PushService = {
   getPermission: async () => 'undetermined',
   requestPermission: async () => 'denied',
   getDeviceToken: () => Promise.reject(new Error('The browser preview has no push token')),
+  openSettings: async () => {},
   takeInitialTap: async () => null,
   subscribeToTaps: () => () => undefined,
 };

@@ -74,6 +74,7 @@ export function createFakeServices(device: FakeDevice): Omit<DeviceServices, 'fi
     push: {
       getPermission: async () => device.pushPermission,
       requestPermission: async () => (device.pushPermission = device.pushPermissionAnswer),
+      openSettings: async () => {},
       getDeviceToken: async () => ({ platform: 'android', token: device.pushToken }),
       takeInitialTap: async () => {
         const tap = device.initialPushTap;

@@ -51,6 +51,8 @@ export type PushData = Record<string, unknown>;
 export interface PushService {
   getPermission: () => Promise<PushPermission>;
   requestPermission: () => Promise<PushPermission>;
+  /** Opens the app's page in the phone's settings, the only way to change an answered permission. */
+  openSettings: () => Promise<void>;
   /** Rejects where the build has no push credentials, as in Expo Go. */
   getDeviceToken: () => Promise<DevicePushToken>;
   /** Returns the tapped notification that started the app, once. */

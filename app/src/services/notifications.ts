@@ -51,7 +51,7 @@ export function markNotificationsRead(
     const path = userNotificationCollection.getDocumentPath(userId, id);
     batch.update(doc(firestore, path), { isRead: true });
   }
-  return withTimeout(() => batch.commit(), WRITE_TIMEOUT_MS);
+  return batch.commit();
 }
 
 export async function markAllNotificationsRead(
@@ -65,6 +65,6 @@ export async function markAllNotificationsRead(
       describeUnreadNotifications(userId, WRITE_BATCH_SIZE),
     );
     unreadIds = unread.map(({ id }) => id);
-    await markNotificationsRead(firestore, userId, unreadIds);
+    await withTimeout(() => markNotificationsRead(firestore, userId, unreadIds), WRITE_TIMEOUT_MS);
   } while (unreadIds.length === WRITE_BATCH_SIZE);
 }

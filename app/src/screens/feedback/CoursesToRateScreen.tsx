@@ -4,13 +4,12 @@ import { compact, partition } from 'es-toolkit';
 import { type ReactElement, useEffect } from 'react';
 
 import { Badge } from '../../components/Badge';
+import { CommandLoaded } from '../../components/CommandLoaded';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
-import { ErrorState, OfflineState } from '../../components/ReadStates';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
-import { ScreenSkeleton } from '../../components/Skeleton';
-import { useCommandQuery } from '../../hooks/useCommandQuery';
+import { useCommandResult } from '../../hooks/useCommandResult';
 import { type RouteProps, useAppNavigation } from '../../navigation/types';
 import { RatingProgressHero } from './RatingProgressHero';
 
@@ -59,22 +58,15 @@ function CourseList({ courses }: { courses: CourseToRate[] }): ReactElement {
 }
 
 export function CoursesToRateScreen({ navigation }: RouteProps<'CoursesToRate'>): ReactElement {
-  const { outcome, retry } = useCommandQuery('listCoursesToRate', {});
-  // The answer is not live, so it is asked for again on returning from the form.
+  const result = useCommandResult('listCoursesToRate', {});
+  // The result is not live, so it is requested again on returning from the form.
   useEffect(
-    () => (outcome ? navigation.addListener('focus', retry) : undefined),
-    [navigation, outcome, retry],
+    () => (result.data ? navigation.addListener('focus', result.retry) : undefined),
+    [navigation, result],
   );
-
-  function renderContent(): ReactElement {
-    if (!outcome) return <ScreenSkeleton />;
-    if (outcome.isOk) return <CourseList courses={outcome.result} />;
-    return outcome.failure.kind === 'offline' ? <OfflineState /> : <ErrorState onRetry={retry} />;
-  }
-
   return (
-    <Screen title="Course feedback" onRefresh={retry}>
-      {renderContent()}
+    <Screen title="Course feedback" onRefresh={result.retry}>
+      <CommandLoaded result={result}>{(courses) => <CourseList courses={courses} />}</CommandLoaded>
     </Screen>
   );
 }

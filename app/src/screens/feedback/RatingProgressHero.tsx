@@ -1,4 +1,5 @@
-import { getPercentage } from '@sopan/domain/numbers';
+import { formatPercentage, getPercentage } from '@sopan/domain/numbers';
+import { formatCount } from '@sopan/domain/text';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
@@ -6,7 +7,6 @@ import { HeroCard } from '../../components/Card';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatCount } from '@sopan/domain/text';
 import { spacing } from '../../theme/tokens';
 
 interface RatingProgressHeroProps {
@@ -26,14 +26,11 @@ export function RatingProgressHero({
   onContinue,
 }: RatingProgressHeroProps): ReactElement {
   const remainingCount = totalCount - ratedCount;
+  const ratedPct = getPercentage(ratedCount, totalCount) ?? 0;
   return (
     <HeroCard>
       <Row gap={spacing.lg}>
-        <ProgressRing
-          size={totalCount < 100 ? 76 : 96}
-          valuePct={getPercentage(ratedCount, totalCount)}
-          label={`${ratedCount}/${totalCount}`}
-        />
+        <ProgressRing size={76} valuePct={ratedPct} label={formatPercentage(ratedPct)} />
         <Stack fills gap={spacing.xs}>
           <Text variant="section">
             {remainingCount > 0

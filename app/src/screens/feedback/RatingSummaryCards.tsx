@@ -8,6 +8,7 @@ import {
 import { type ItemAverage, MAX_RATING } from '@sopan/domain/feedback/types';
 import { getPercentage } from '@sopan/domain/numbers';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { type TargetBar, TargetBars } from '../../components/charts/TargetBars';
@@ -18,6 +19,9 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
+
+/** In points at 100% text. Below it, a long item name breaks inside the word. */
+const MIN_TWO_COLUMN_WIDTH = 360;
 
 export function formatRatingChange(change: number): string {
   return `${change > 0 ? '+' : '−'}${Math.abs(change).toFixed(1)}`;
@@ -78,12 +82,14 @@ function HighlightCard({ title, icon, tone, items }: HighlightCardProps): ReactE
 
 export function RatingHighlights({ summary }: { summary: RatingSummary }): ReactElement {
   const { strengths, improvementAreas } = summary;
+  const { width, fontScale } = useWindowDimensions();
+  const Layout = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? TileRow : Stack;
   return (
-    <TileRow>
+    <Layout>
       <HighlightCard title="Strengths" icon="thumbs-up" tone="success" items={strengths} />
       {improvementAreas.length > 0 && (
         <HighlightCard title="To improve" icon="bulb" tone="warning" items={improvementAreas} />
       )}
-    </TileRow>
+    </Layout>
   );
 }

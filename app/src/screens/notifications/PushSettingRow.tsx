@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListRow } from '../../components/ListRow';
+import { useServices } from '../../hooks/useServices';
 import { type PushStatus, usePush } from './PushProvider';
 
 const STATUS_DESCRIPTIONS: Record<PushStatus, string> = {
@@ -12,12 +13,13 @@ const STATUS_DESCRIPTIONS: Record<PushStatus, string> = {
 
 export function PushSettingRow(): ReactElement {
   const { status, requestPermission } = usePush();
+  const { push } = useServices();
   return (
     <ListRow
       icon={status === 'granted' ? 'notifications' : 'notifications-off'}
       title="Alerts"
       subtitle={status && STATUS_DESCRIPTIONS[status]}
-      onPress={status === 'undetermined' ? requestPermission : undefined}
+      onPress={status === 'undetermined' ? requestPermission : () => void push.openSettings()}
     />
   );
 }

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { PushData, PushPermission, PushService } from '../deviceServices';
 
@@ -30,6 +30,7 @@ export function createPushService(): PushService {
   return {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+    openSettings: () => Linking.openSettings(),
     getDeviceToken: async () => {
       if (Platform.OS === 'android') {
         await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
