@@ -234,6 +234,15 @@ test('drops both rows of a roll number that has different marks', async () => {
   });
 });
 
+test('reports a very long cell without quoting all of it', async () => {
+  const { validationErrors } = await inspectCsv(
+    `USN,Q1,${'#'.repeat(200_000)}a\n1A,${'1'.repeat(200_000)}x`,
+  );
+  expect(validationErrors).toEqual([
+    { row: 2, column: 'B', message: expect.stringMatching(/^.{1,120}$/) },
+  ]);
+});
+
 test('skips a header that repeats after a page break', async () => {
   expect(await inspectCsv('USN,1,2\n1A,3,4\nPage 2,,\nUSN,1,2\n2A,4,5')).toMatchObject({
     rows: [{ rollNumber: '1A' }, { rollNumber: '2A' }],

@@ -54,14 +54,14 @@ describe('planning a course', () => {
     await pressButton('Save assessment');
 
     await pressButton('Add questions');
-    await fillField('Maximum marks', '5');
+    await fillField('Max marks', '5');
     await pressButton('6 Create');
     await pressButton('Sub-part');
     await pressButton('CO2');
     await pressButton('Next question');
     await pressButton('Several');
     await pressButton('CO1');
-    await fillField('Maximum marks', '10');
+    await fillField('Max marks', '10');
     await pressButton('Save 3 questions');
 
     await pressButton(/Add a choice/);
@@ -109,7 +109,7 @@ describe('planning a course', () => {
     const app = await renderApp(college.faculty);
     await app.navigate('AssessmentDetail', { courseId: course.id, assessmentId: 'midterm' });
     await pressButton(/^Q1/);
-    await fillField('Maximum marks', '5');
+    await fillField('Max marks', '5');
     await pressButton('Save question');
     await screen.findByText(/scored more than 5: Aditi Rao \(9\)/);
     await pressButton('Delete question');

@@ -3,6 +3,9 @@ import { maxBy } from 'es-toolkit';
 /** Titles and summaries may precede the header, but not more rows than this. */
 export const MAX_HEADER_ROW_COUNT = 50;
 
+/** Longer text is a title or a note. The limit also bounds the time that patterns take. */
+export const MAX_HEADING_LENGTH = 200;
+
 const ALPHABET_LENGTH = 26;
 
 /** In order of preference, for a sheet that has several of them. */
@@ -49,6 +52,7 @@ export interface Header<Field extends string> {
 /** Ignores case, spacing and ASCII punctuation, and equates "No", "Number" and "#". */
 export function normalizeHeading(heading: string): string {
   return heading
+    .slice(0, MAX_HEADING_LENGTH)
     .toLowerCase()
     .replace(/(number|#)\W*$/, 'no')
     .replace(/[\s!-/:-@[-`{-~’–—]/g, '');

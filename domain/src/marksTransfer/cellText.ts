@@ -7,9 +7,6 @@ import type { ItemDescription } from './types';
 
 export const ABSENT_TEXT = 'AB';
 
-/** Longer text is a title or a note. The limit also bounds the time that the patterns take. */
-const MAX_HEADING_LENGTH = 200;
-
 const ABSENT_PATTERN = /^\(?(a|ab|abs|absent)\.?\)?$/i;
 const NOT_ATTEMPTED_PATTERN = /^([-–—]*|n[./]?a\.?)$/i;
 
@@ -67,7 +64,7 @@ export function parseMaxMarksCell(text: string): number | null {
 }
 
 export function isCoCell(text: string): boolean {
-  return text.length <= MAX_HEADING_LENGTH && CO_CELL_PATTERN.test(text);
+  return CO_CELL_PATTERN.test(text);
 }
 
 /** Reads a cell of the CO row. A bare "2" is CO2; a code of another form ("C301.2") is kept. */
@@ -104,7 +101,7 @@ export function parseBloomLevel(text: string): BloomLevel | null {
 
 /** Splits a heading such as "Q1a (5) CO2 L3". The label of "CO1 (40)" is its CO. */
 export function parseHeading(heading: string): ItemDescription {
-  let remainder = heading.slice(0, MAX_HEADING_LENGTH);
+  let remainder = heading;
   const extractMatch = (pattern: RegExp): RegExpExecArray | null => {
     const match = pattern.exec(remainder);
     if (match) remainder = remainder.replace(match[0], match[0].replace(/[^()[\]]+/g, ' '));

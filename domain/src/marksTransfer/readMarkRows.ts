@@ -7,6 +7,7 @@ import {
   TRUNCATED_ROLL_NUMBER_MESSAGE,
 } from '../files/rollNumbers';
 import { formatMarks } from '../numbers';
+import { MAX_ITEM_MARKS } from '../planning/schemas';
 import type { MarkValue } from '../records/types';
 import { parseMarkCell } from './cellText';
 import { findRowCaption, hasSummaryCaption, isRollNumberHeading, isStudentRow } from './rowKinds';
@@ -57,10 +58,11 @@ function readMark(
       : 'is not a mark. Enter a number from 0 up, or AB for absent.';
     return reportError(columnIndex, `${quoteText(text)} in ${label} ${advice}`);
   }
-  if (typeof value === 'number' && maxMarks !== null && value > maxMarks) {
+  const limit = maxMarks ?? MAX_ITEM_MARKS;
+  if (typeof value === 'number' && value > limit) {
     return reportError(
       columnIndex,
-      `${formatMarks(value)} is more than the maximum of ${formatMarks(maxMarks)} for ${label}.`,
+      `${formatMarks(value)} is more than the maximum of ${formatMarks(limit)} for ${label}.`,
     );
   }
   return value;

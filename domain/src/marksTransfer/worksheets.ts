@@ -2,7 +2,7 @@ import { dropRightWhile, maxBy, sumBy } from 'es-toolkit';
 
 import { MAX_ITEMS_PER_ASSESSMENT, MAX_STUDENTS_PER_COURSE } from '../courses/types';
 import { RefusalError } from '../errors';
-import { isEmptyRow } from '../files/columns';
+import { isEmptyRow, MAX_HEADING_LENGTH } from '../files/columns';
 import type { Worksheet } from '../files/types';
 import { normalizeItemLabel } from '../planning/itemLabels';
 import { detectLayout } from './detectLayout';
@@ -26,7 +26,9 @@ function createSheetError(message: string, userMessage: string): RefusalError {
 }
 
 function trimWorksheet({ name, rows }: Worksheet): Worksheet {
-  const trimmedRows = rows.map((row) => dropRightWhile(row, (text) => text === ''));
+  const trimmedRows = rows.map((row) =>
+    dropRightWhile(row, (text) => text === '').map((text) => text.slice(0, MAX_HEADING_LENGTH)),
+  );
   return { name, rows: dropRightWhile(trimmedRows, isEmptyRow) };
 }
 

@@ -81,8 +81,8 @@ function AddItemsForm({ plan, assessment }: AssessmentData): ReactElement {
             <ListRow
               leading={
                 <IconTile
-                  icon={isOpen ? 'create' : 'checkmark'}
-                  tone={isOpen ? 'primary' : 'success'}
+                  icon={isOpen ? 'create' : 'document-text'}
+                  tone={isOpen ? 'primary' : 'neutral'}
                 />
               }
               title={[

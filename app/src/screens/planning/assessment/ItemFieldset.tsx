@@ -78,12 +78,7 @@ export function ItemFieldset<Values extends FieldValues>({
           <TextField control={control} name={getName('label')} label="Label" autoCorrect={false} />
         </Stack>
         <Stack fills>
-          <NumberField
-            control={control}
-            name={getName('maxMarks')}
-            label="Maximum marks"
-            isDecimal
-          />
+          <NumberField control={control} name={getName('maxMarks')} label="Max marks" isDecimal />
         </Stack>
       </Row>
       <OutcomeField control={control} name={getName('coIds')} label="Outcome" outcomes={outcomes} />

@@ -83,6 +83,7 @@ export function StudentsTab({ course, plan }: PlanData): ReactElement {
         leading={<Avatar name={enrolment.name} />}
         title={enrolment.name}
         subtitle={describeEnrolment(enrolment)}
+        hasChevron={false}
         value={scorePct === null ? undefined : formatPercentage(scorePct, [AT_RISK_PCT])}
         onPress={() =>
           navigation.navigate('StudentCourse', {

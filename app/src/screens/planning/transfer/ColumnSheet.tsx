@@ -86,9 +86,7 @@ function DraftSheet({
       form={form}
       submitLabel="Done"
       onClose={onClose}
-      footer={
-        <Button label="This column is not a question" variant="secondary" onPress={skipColumn} />
-      }
+      footer={<Button label="Skip this column" variant="secondary" onPress={skipColumn} />}
     >
       <ItemFieldset control={form.control} outcomes={data.plan.outcomes} />
       {hasOtherGaps && (
