@@ -7,6 +7,7 @@ import { deleteAccount } from './account/deleteAccount';
 import { exposeRefusals } from './callable';
 import { dispatchCommand } from './commands/dispatchCommand';
 import type { Dependencies } from './dependencies';
+import { createFeedbackTriggers } from './feedback/triggers';
 import type { FunctionOptions } from './functionOptions';
 import { runJob } from './jobs/runJob';
 import { createNotificationTriggers } from './notifications/triggers';
@@ -67,6 +68,7 @@ export function createFunctions(
       { ...options, schedule: '*/15 * * * *', memory: '1GiB', timeoutSeconds: 540 },
       () => runDailyTasks(dependencies),
     ),
+    ...createFeedbackTriggers(options),
     ...createNotificationTriggers(dependencies, options),
   };
 }

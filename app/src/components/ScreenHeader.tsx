@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   withBack: { paddingLeft: spacing.xs },
   longTitle: { fontSize: 16, lineHeight: 20 },
   wholeTitle: { flexGrow: 1, maxWidth: '65%' },
-  actions: { flexShrink: 1, maxWidth: '55%', paddingLeft: spacing.xs },
+  actions: { flexShrink: 1, maxWidth: '55%', marginLeft: 'auto', paddingLeft: spacing.xs },
   toolbar: { paddingHorizontal: spacing.lg },
   lastToolbar: { paddingBottom: spacing.sm },
 });

@@ -1,3 +1,4 @@
+import { MAX_TERM_COUNT } from '@sopan/domain/institution/schemas';
 import {
   type Institution,
   institutionCollection,
@@ -19,7 +20,6 @@ import {
 } from './reads/descriptors';
 
 const MAX_MEMBERSHIP_COUNT = 50;
-const MAX_TERM_COUNT = 60;
 
 export function describeMembershipSummaries(userId: string): QueryDescriptor<MembershipSummary> {
   return describeQuery(membershipSummaryCollection.getPath(userId), {

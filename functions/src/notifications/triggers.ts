@@ -2,7 +2,6 @@ import type { NotificationEvent } from '@sopan/domain/notifications/events';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 
 import type { Dependencies } from '../dependencies';
-import { createFeedbackTriggers } from '../feedback/triggers';
 import type { FunctionOptions } from '../functionOptions';
 import { deliverNotificationEvent } from './deliverNotificationEvent';
 import { removeSupersededDevices } from './devices';
@@ -12,7 +11,6 @@ export function createNotificationTriggers(
   options: FunctionOptions,
 ): Record<string, unknown> {
   return {
-    ...createFeedbackTriggers(options),
     deliverNotificationEvent: onDocumentCreated(
       {
         ...options,
