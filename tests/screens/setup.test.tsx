@@ -102,6 +102,18 @@ describe('configuration', () => {
     expect(await screen.findByText('Results are up to date')).toBeOnTheScreen();
   });
 
+  test('switching a module off asks first and removes its tab', async () => {
+    const college = await createCollege();
+    const app = await renderApp(college.admin);
+    await app.navigate('Modules');
+    fireEvent(await screen.findByRole('switch', { name: 'Actions' }), 'valueChange', false);
+    await pressButton('Switch off');
+    await screen.findByText('7/8');
+    app.goBack();
+    await screen.findByRole('tab', { name: 'College' });
+    expect(screen.queryByRole('tab', { name: 'Actions' })).toBeNull();
+  });
+
   test('a card moves past the hidden card of a disabled module', async () => {
     const college = await createCollege({ institution: { enabledModules: ['fees'] } });
     const app = await renderApp(college.admin);
@@ -145,6 +157,17 @@ describe('courses', () => {
     await pressButton('Withdraw from course');
     await pressButton('Withdraw');
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+  });
+
+  test('an admin enrols chosen students in an elective', async () => {
+    const college = await createCollege();
+    const course = await createCourse(college, { students: [] });
+    const app = await renderApp(college.admin);
+    await app.navigate('CourseAdministration', { courseId: course.id });
+    await pressButton('Choose students');
+    await pressCheckbox(college.student.name);
+    await pressButton('Enrol 1 student');
+    expect(await screen.findByRole('button', { name: college.student.name })).toBeOnTheScreen();
   });
 
   test('Home and the course list flag a course whose faculty was removed', async () => {

@@ -5,7 +5,7 @@ import type { Membership } from '../people/types';
 import { compareNaturally } from '../text';
 import { type Enrolment, MAX_STUDENTS_PER_COURSE } from './types';
 
-function buildEnrolment(student: Membership): Enrolment {
+export function buildEnrolment(student: Membership): Enrolment {
   return {
     studentId: student.id,
     name: student.name,
@@ -61,6 +61,12 @@ export function countEnrolled(enrolments: Enrolment[]): number {
 
 export function listLabBatches(enrolments: Enrolment[]): string[] {
   return uniq(compact(enrolments.map(({ labBatch }) => labBatch))).sort(compareNaturally);
+}
+
+/** The most lab batches that any one section has; 1 when there are none. */
+export function countLabBatchesPerSection(enrolments: Enrolment[]): number {
+  const sections = groupBy(enrolments, ({ section }) => JSON.stringify(section));
+  return Math.max(1, ...Object.values(sections).map((section) => listLabBatches(section).length));
 }
 
 /** "A1"; "2-1" for a section that ends in a digit; "L1" without a section. */

@@ -1,7 +1,8 @@
+import { range } from 'es-toolkit';
+
 import { MAX_COURSE_FILE_ROW_COUNT, parseCourseFile } from './parseCourseFile';
-import { planCourseImport } from './planCourseImport';
+import { planCourseImport, type StoredCourse } from './planCourseImport';
 import type { CourseDirectory } from './resolveCourseRows';
-import type { Course } from './types';
 
 const HEADER = [
   'Course code',
@@ -35,20 +36,25 @@ const directory: CourseDirectory = {
   })),
 };
 
-const storedCourse: Course = {
-  id: 'course',
+const storedCourse: StoredCourse = {
   programmeId: 'cse',
-  termId: 'term',
   code: 'CS301',
   title: 'Algorithms',
-  faculty: [MEERA],
   facultyIds: [MEERA.id],
-  studentCount: 60,
-  sections: ['A'],
-  searchPrefixes: [],
+  enrolments: range(60).map((index) => ({
+    studentId: `student${index}`,
+    name: `Student ${index}`,
+    rollNumber: `CS${index}`,
+    status: index === 0 ? 'withdrawn' : 'enrolled',
+    programmeId: 'cse',
+    batch: '2025',
+    section: 'A',
+    labBatch: null,
+    mentorId: null,
+  })),
 };
 
-function planRows(rows: string[][], courses: Course[] = []) {
+function planRows(rows: string[][], courses: StoredCourse[] = []) {
   return planCourseImport(
     parseCourseFile([{ name: 'Sheet', rows: [HEADER, ...rows] }]),
     directory,
@@ -136,6 +142,7 @@ test.each([
   [['CS301', 'Advanced Algorithms'], 'changed'],
   [['CS301', 'Algorithms', '', 'Ravi Kumar'], 'changed'],
   [['CS301', 'Algorithms', '', '', '2025', 'A, B'], 'changed'],
+  [['CS301', 'Algorithms', '', '', '2025', 'A', '2'], 'changed'],
 ])('the row %j of a stored course is %s', (row, status) => {
   expect(planRows([row], [storedCourse])).toMatchObject([{ status }]);
 });
@@ -157,6 +164,13 @@ test.each([
   ],
 ])('the row %j is faulty', (row, problem) => {
   expect(planRows([row])).toMatchObject([{ status: 'faulty', problems: [problem] }]);
+});
+
+test('a stored course is changed when its section has a late admission', () => {
+  const course = { ...storedCourse, enrolments: storedCourse.enrolments.slice(1) };
+  expect(planRows([['CS301', 'Algorithms', '', '', '2025', 'A']], [course])).toMatchObject([
+    { status: 'changed' },
+  ]);
 });
 
 test('reports two titles for one code', () => {

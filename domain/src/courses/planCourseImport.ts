@@ -1,6 +1,7 @@
 import { groupBy, sumBy, uniqBy, xor } from 'es-toolkit';
 
 import type { PersonReference } from '../people/types';
+import { listLabBatches } from './enrolments';
 import type { CourseFileRow } from './parseCourseFile';
 import {
   type CourseDirectory,
@@ -9,7 +10,7 @@ import {
   type SectionEnrolment,
 } from './resolveCourseRows';
 import { MAX_FACULTY_PER_COURSE } from './schemas';
-import { type Course, MAX_STUDENTS_PER_COURSE } from './types';
+import { type Course, type Enrolment, MAX_STUDENTS_PER_COURSE } from './types';
 
 export const COURSE_IMPORT_STATUSES = ['new', 'changed', 'unchanged', 'faulty'] as const;
 
@@ -37,6 +38,14 @@ export interface FaultyCourse {
 
 export type CourseImportEntry = ImportedCourse | FaultyCourse;
 
+export interface StoredCourse extends Pick<
+  Course,
+  'programmeId' | 'code' | 'title' | 'facultyIds'
+> {
+  /** Includes the withdrawn. */
+  enrolments: Enrolment[];
+}
+
 export interface CourseImportResult {
   savedCount: number;
 }
@@ -48,23 +57,35 @@ function getCourseKey({
   return JSON.stringify([programmeId, code]);
 }
 
+function isEnrolmentIncomplete(
+  { programmeId, enrolments }: StoredCourse,
+  { batch, section, studentCount, labBatchCount }: SectionEnrolment,
+): boolean {
+  const listed = enrolments.filter(
+    (item) => item.programmeId === programmeId && item.batch === batch && item.section === section,
+  );
+  const enrolled = listed.filter(({ status }) => status === 'enrolled');
+  const hasOtherLabBatches =
+    labBatchCount > 1 &&
+    listLabBatches(enrolled).length !== Math.min(labBatchCount, enrolled.length);
+  return listed.length < studentCount || hasOtherLabBatches;
+}
+
 function hasChanges(
-  course: Course,
+  course: StoredCourse,
   { title, faculty, sections }: Pick<ImportedCourse, 'title' | 'faculty' | 'sections'>,
 ): boolean {
   const facultyIds = faculty.map(({ id }) => id);
   return (
     course.title !== title ||
     (facultyIds.length > 0 && xor(course.facultyIds, facultyIds).length > 0) ||
-    sections.some(({ section }) =>
-      section === null ? course.studentCount === 0 : !course.sections.includes(section),
-    )
+    sections.some((section) => isEnrolmentIncomplete(course, section))
   );
 }
 
 function mergeRows(
   [firstRow, ...otherRows]: [ResolvedCourseRow, ...ResolvedCourseRow[]],
-  existingCourse: Course | undefined,
+  existingCourse: StoredCourse | undefined,
 ): CourseImportEntry {
   const { location, programmeId, code, title } = firstRow;
   const rows = [firstRow, ...otherRows];
@@ -101,7 +122,7 @@ function mergeRows(
 export function planCourseImport(
   rows: CourseFileRow[],
   directory: CourseDirectory,
-  termCourses: Course[],
+  termCourses: StoredCourse[],
 ): CourseImportEntry[] {
   const courseByKey = new Map(termCourses.map((course) => [getCourseKey(course), course]));
   const rowsByKey = groupBy(resolveCourseRows(rows, directory), (row) =>

@@ -11,7 +11,7 @@ import {
   type PersonReference,
 } from '@sopan/domain/people/types';
 import { compact } from 'es-toolkit';
-import type { Query, Transaction } from 'firebase-admin/firestore';
+import { getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, readDocuments, type Reader, requireDocument } from '../database';
 
@@ -51,6 +51,19 @@ export async function readEnrolments(
 ): Promise<Enrolment[]> {
   const path = courseRosterCollection.getDocumentPath(institutionId, courseId);
   return Object.values((await requireDocument(reader, path, 'course')).enrolmentByStudentId);
+}
+
+/** Takes no lock. The enrolments include the withdrawn. */
+export async function attachEnrolments(
+  institutionId: string,
+  courses: Course[],
+): Promise<(Course & { enrolments: Enrolment[] })[]> {
+  const paths = courses.map(({ id }) => courseRosterCollection.getDocumentPath(institutionId, id));
+  const rosters = await readDocuments(getFirestore(), paths);
+  return courses.map((course, index) => ({
+    ...course,
+    enrolments: Object.values(rosters[index]?.enrolmentByStudentId ?? {}),
+  }));
 }
 
 /** A code is unique among one programme's courses of one term. */

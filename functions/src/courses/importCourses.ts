@@ -9,7 +9,6 @@ import {
 } from '@sopan/domain/courses/planCourseImport';
 import type { Enrolment } from '@sopan/domain/courses/types';
 import type { FileLink } from '@sopan/domain/files/types';
-import { programmeCollection } from '@sopan/domain/institution/types';
 import type { JobReference } from '@sopan/domain/jobs/types';
 import { membershipCollection } from '@sopan/domain/people/types';
 import { formatCount } from '@sopan/domain/text';
@@ -24,9 +23,11 @@ import {
   requireProgramme,
   requireTerm,
 } from '../institution/institutionDocuments';
+import { readProgrammes } from '../institution/readProgrammes';
 import { createConflictError } from '../institution/refusals';
 import { type JobDefinition, startJob } from '../jobs/defineJob';
 import {
+  attachEnrolments,
   createBatchReader,
   findCourseByCode,
   isCurrentMember,
@@ -67,7 +68,7 @@ export async function previewCourseImport(
   );
   const memberships = getCollection(membershipCollection.getPath(institution.id));
   const [programmes, faculty, cohorts, termCourses] = await Promise.all([
-    readAll(getCollection(programmeCollection.getPath(institution.id))),
+    readProgrammes(institution.id),
     readAll(memberships.where('role', '==', 'faculty')),
     readCohorts(institution.id),
     readAll(queryTermCourses(institution.id, termId)),
@@ -78,7 +79,7 @@ export async function previewCourseImport(
     faculty: faculty.filter(isCurrentMember),
     cohorts,
   };
-  return planCourseImport(rows, directory, termCourses);
+  return planCourseImport(rows, directory, await attachEnrolments(institution.id, termCourses));
 }
 
 async function importCourse(

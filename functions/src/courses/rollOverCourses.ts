@@ -6,20 +6,14 @@ import {
   type RolloverGroup,
   type RolloverResult,
 } from '@sopan/domain/courses/rollover';
-import { getEnrolledStudents } from '@sopan/domain/courses/roster';
 import type { RolloverInput } from '@sopan/domain/courses/schemas';
-import {
-  type Course,
-  coursePlanCollection,
-  courseRosterCollection,
-  type Enrolment,
-} from '@sopan/domain/courses/types';
+import { type Course, coursePlanCollection, type Enrolment } from '@sopan/domain/courses/types';
 import type { JobReference } from '@sopan/domain/jobs/types';
 import { copyPlan } from '@sopan/domain/planning/copyPlan';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import type { CommandContext } from '../commands/types';
-import { createId, readDocuments, requireDocument } from '../database';
+import { createId, requireDocument } from '../database';
 import { getDigest } from '../hashing';
 import {
   requireOpenTerm,
@@ -29,6 +23,7 @@ import {
 import { type JobContext, type JobDefinition, startJob } from '../jobs/defineJob';
 import { writeCoursePlan, writeCourseWithRoster } from './courseDocuments';
 import {
+  attachEnrolments,
   createBatchReader,
   findCourseByCode,
   isCurrentMember,
@@ -64,12 +59,9 @@ async function readSourceCourses(
   institutionId: string,
   courses: Course[],
 ): Promise<SourceCourse[]> {
-  const paths = courses.map(({ id }) => courseRosterCollection.getDocumentPath(institutionId, id));
-  const rosters = await readDocuments(getFirestore(), paths);
-  return courses.map((course, index) => {
-    const roster = rosters[index];
-    const students = (roster ? getEnrolledStudents(roster) : []).filter(
-      ({ programmeId }) => programmeId === course.programmeId,
+  return (await attachEnrolments(institutionId, courses)).map(({ enrolments, ...course }) => {
+    const students = enrolments.filter(
+      ({ status, programmeId }) => status === 'enrolled' && programmeId === course.programmeId,
     );
     const batch = findMainBatch(students);
     return { course, batch, enrolments: students.filter((student) => student.batch === batch) };

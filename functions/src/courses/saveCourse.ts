@@ -1,5 +1,6 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import type { Course } from '@sopan/domain/courses/types';
+import type { PersonReference } from '@sopan/domain/people/types';
 import { formatList } from '@sopan/domain/text';
 import { uniq } from 'es-toolkit';
 
@@ -34,6 +35,25 @@ async function readEditedCourse(
   return course;
 }
 
+/** A course of a closed term still names faculty who have left since. They may stay, but not alone. */
+async function readChosenFaculty(
+  { transaction, institution }: CommandContext,
+  facultyIds: string[],
+  storedCourse: Course | undefined,
+): Promise<PersonReference[]> {
+  const currentFaculty = await readCurrentFaculty(transaction, institution.id, facultyIds);
+  const candidates = [...currentFaculty, ...(storedCourse?.faculty ?? [])];
+  const faculty = facultyIds.flatMap((id) => candidates.find((member) => member.id === id) ?? []);
+  if (currentFaculty.length === 0 || faculty.length < facultyIds.length) {
+    throw createConflictError(
+      `facultyIds=${facultyIds.join(',')} are not current faculty`,
+      'Choose from the people who are on your faculty now.',
+      'facultyIds',
+    );
+  }
+  return faculty;
+}
+
 export async function saveCourse(
   context: CommandContext,
   input: CourseInput,
@@ -49,15 +69,7 @@ export async function saveCourse(
       'code',
     );
   }
-  const facultyIds = uniq(input.facultyIds);
-  const faculty = await readCurrentFaculty(transaction, institution.id, facultyIds);
-  if (faculty.length < facultyIds.length) {
-    throw createConflictError(
-      `facultyIds=${facultyIds.join(',')} are not all current faculty`,
-      'One of these people is no longer on your faculty.',
-      'facultyIds',
-    );
-  }
+  const faculty = await readChosenFaculty(context, uniq(input.facultyIds), storedCourse);
   const id = input.courseId ?? createId();
   const fields = { id, termId, programmeId, code, title, faculty };
   await storeCourse(transaction, institution.id, { storedCourse, fields });

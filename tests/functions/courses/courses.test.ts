@@ -71,6 +71,23 @@ describe('courses and enrolment', () => {
     });
   });
 
+  test('a reopened course whose faculty has left can be given a colleague', async () => {
+    const leaver = await createMember(college, 'faculty');
+    const frozenSettings = college.institution.settings;
+    const { id: termId } = await createTerm(college, { status: 'closed', frozenSettings });
+    const { id: courseId } = await createCourse(college, { termId, faculty: [leaver] });
+    await updateMember(leaver, { status: 'removed' });
+    await runCommand(college.admin, 'reopenCourse', { courseId, reason: 'Late results' });
+    const facultyIds = [leaver.id, college.faculty.id];
+    await runCommand(college.admin, 'saveCourse', {
+      ...buildCourseInput('CS301'),
+      courseId,
+      termId,
+      facultyIds,
+    });
+    expect((await readStoredDocument(getCoursePath(courseId)))?.facultyIds).toEqual(facultyIds);
+  });
+
   test('editing a course keeps its students', async () => {
     const { id: courseId } = await createCourse(college, { code: 'CS4' });
     await runCommand(college.admin, 'saveCourse', { ...buildCourseInput('CS4'), courseId });

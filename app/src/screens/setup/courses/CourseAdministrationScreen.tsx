@@ -14,6 +14,7 @@ import { OverflowMenu } from '../../../components/OverflowMenu';
 import { PendingState } from '../../../components/ReadStates';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
+import { Spinner } from '../../../components/Spinner';
 import { Row, Stack } from '../../../components/Stack';
 import { combineResults, createReadyResult } from '../../../hooks/readResult';
 import { useCommand } from '../../../hooks/useCommand';
@@ -74,30 +75,34 @@ function CourseAdministration({ course, roster, term }: CourseAdministrationProp
       title={code}
       subtitle={term.name}
       actions={
-        <OverflowMenu
-          items={[
-            isOpen && {
-              label: 'Edit title and faculty',
-              icon: 'create',
-              onPress: () => navigation.navigate('CourseForm', { courseId, termId: term.id }),
-            },
-            {
-              label: 'Dashboard',
-              icon: 'stats-chart',
-              onPress: () =>
-                navigation.navigate('Dashboard', {
-                  scope: { kind: 'course', courseId },
-                  termId: term.id,
-                }),
-            },
-            {
-              label: 'Delete course',
-              icon: 'trash',
-              isDestructive: true,
-              onPress: () => void requestDeletion(),
-            },
-          ]}
-        />
+        previewDeletion.isPending || deleteCourse.isPending ? (
+          <Spinner />
+        ) : (
+          <OverflowMenu
+            items={[
+              isOpen && {
+                label: 'Edit title and faculty',
+                icon: 'create',
+                onPress: () => navigation.navigate('CourseForm', { courseId, termId: term.id }),
+              },
+              {
+                label: 'Dashboard',
+                icon: 'stats-chart',
+                onPress: () =>
+                  navigation.navigate('Dashboard', {
+                    scope: { kind: 'course', courseId },
+                    termId: term.id,
+                  }),
+              },
+              {
+                label: 'Delete course',
+                icon: 'trash',
+                isDestructive: true,
+                onPress: () => void requestDeletion(),
+              },
+            ]}
+          />
+        )
       }
       header={
         <>
@@ -187,7 +192,9 @@ function CourseAdministration({ course, roster, term }: CourseAdministrationProp
         )
       }
     >
-      {openSheet === 'sections' && <EnrolSectionsSheet course={course} onClose={closeSheet} />}
+      {openSheet === 'sections' && (
+        <EnrolSectionsSheet course={course} roster={roster} onClose={closeSheet} />
+      )}
       {openSheet === 'students' && (
         <EnrolStudentsSheet
           course={course}

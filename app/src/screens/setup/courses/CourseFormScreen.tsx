@@ -67,14 +67,14 @@ function CourseForm({ termId, programmeId, course, programmes }: CourseFormProps
         name="code"
         label="Course code"
         kind="code"
-        placeholder="CS301"
+        placeholder="e.g. CS301"
       />
       <TextField
         control={form.control}
         name="title"
         label="Course title"
         kind="name"
-        placeholder="Data Structures"
+        placeholder="e.g. Data Structures"
       />
       <PersonField
         control={form.control}

@@ -11,7 +11,10 @@ import { HeroCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
+import { useReads } from '../../../hooks/useRead';
+import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/types';
+import { describeMembership } from '../../../services/memberships';
 import { FigureRow } from '../FigureRow';
 
 interface CourseOverviewProps {
@@ -22,6 +25,13 @@ interface CourseOverviewProps {
 
 export function CourseOverview({ course, roster, term }: CourseOverviewProps): ReactElement {
   const navigation = useAppNavigation();
+  const { institutionId } = useSession();
+  const memberships = useReads(
+    course.facultyIds.map((id) => describeMembership(institutionId, id)),
+  );
+  // A closed term keeps its faculty's names after they leave the college.
+  const hasLeft = (id: string): boolean =>
+    memberships.data?.some((member) => member?.id === id && member.status === 'removed') ?? false;
   const courseId = course.id;
   const isOpen = isCourseOpen(term, courseId);
   const editCourse = (): void => navigation.navigate('CourseForm', { courseId, termId: term.id });
@@ -37,7 +47,7 @@ export function CourseOverview({ course, roster, term }: CourseOverviewProps): R
           ]}
         />
       </HeroCard>
-      {course.faculty.length === 0 && isOpen && (
+      {isOpen && course.facultyIds.every(hasLeft) && (
         <Banner
           tone="danger"
           title="No faculty"
@@ -51,7 +61,7 @@ export function CourseOverview({ course, roster, term }: CourseOverviewProps): R
             key={id}
             leading={<Avatar name={name} />}
             title={name}
-            subtitle="Faculty"
+            subtitle={hasLeft(id) ? 'No longer at the college' : 'Faculty'}
             onPress={() => navigation.navigate('PersonDetail', { membershipId: id })}
           />
         ))}

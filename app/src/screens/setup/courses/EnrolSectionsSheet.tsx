@@ -1,5 +1,8 @@
+import { countLabBatchesPerSection } from '@sopan/domain/courses/enrolments';
+import { findMainBatch } from '@sopan/domain/courses/rollover';
+import { getEnrolledStudents } from '@sopan/domain/courses/roster';
 import { MAX_LAB_BATCH_COUNT } from '@sopan/domain/courses/schemas';
-import type { Course } from '@sopan/domain/courses/types';
+import type { Course, CourseRoster } from '@sopan/domain/courses/types';
 import type { Programme } from '@sopan/domain/institution/types';
 import type { Cohort } from '@sopan/domain/people/cohorts';
 import { formatCount } from '@sopan/domain/text';
@@ -29,11 +32,13 @@ const LAB_BATCH_OPTIONS = range(1, MAX_LAB_BATCH_COUNT + 1).map((value) => ({
 
 interface EnrolSectionsSheetProps {
   course: Course;
+  roster: CourseRoster;
   onClose: () => void;
 }
 
 function EnrolSectionsForm({
   course,
+  roster,
   programmes,
   cohorts,
   onClose,
@@ -41,13 +46,17 @@ function EnrolSectionsForm({
   const showToast = useToast();
   const getBatches = (programmeId: string): (string | null)[] =>
     uniq(cohorts.filter((cohort) => cohort.programmeId === programmeId).map(({ batch }) => batch));
+  // A later enrolment starts from the course's batch and lab batches, as late admissions need.
+  const enrolments = getEnrolledStudents(roster);
+  const ownBatches = getBatches(course.programmeId);
+  const mainBatch = findMainBatch(enrolments);
   const form = useCommandForm('enrolSections', {
     defaultValues: {
       courseId: course.id,
       programmeId: course.programmeId,
-      batch: getBatches(course.programmeId).at(-1) ?? null,
+      batch: ownBatches.find((ownBatch) => ownBatch === mainBatch) ?? ownBatches.at(-1) ?? null,
       sections: [],
-      labBatchCount: 1,
+      labBatchCount: Math.min(countLabBatchesPerSection(enrolments), MAX_LAB_BATCH_COUNT),
     },
     onSuccess: ({ addedCount }) => {
       showToast(

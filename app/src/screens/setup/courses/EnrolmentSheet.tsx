@@ -59,7 +59,7 @@ function EnrolledSheet({ course, enrolment, onClose }: EnrolmentSheetProps): Rea
         name="labBatch"
         label="Lab batch"
         kind="code"
-        placeholder="A1"
+        placeholder="e.g. A1"
         hint="Leave it empty for none."
       />
     </FormSheet>

@@ -99,17 +99,21 @@ function ProgrammeDetail({ programme }: { programme: Programme }): ReactElement 
       title={code}
       subtitle="Programme"
       actions={
-        <OverflowMenu
-          items={[
-            { label: 'Edit name and code', icon: 'create', onPress: () => setIsRenaming(true) },
-            {
-              label: 'Delete programme',
-              icon: 'trash',
-              isDestructive: true,
-              onPress: () => void requestDeletion(),
-            },
-          ]}
-        />
+        previewDeletion.isPending || deleteProgramme.isPending ? (
+          <Spinner />
+        ) : (
+          <OverflowMenu
+            items={[
+              { label: 'Edit name and code', icon: 'create', onPress: () => setIsRenaming(true) },
+              {
+                label: 'Delete programme',
+                icon: 'trash',
+                isDestructive: true,
+                onPress: () => void requestDeletion(),
+              },
+            ]}
+          />
+        )
       }
     >
       <HeroCard>

@@ -8,7 +8,7 @@ import { useCommandForm } from '../../../components/form/useCommandForm';
 
 const OUTCOME_SET_OPTIONS = [
   { value: 'nba11', label: "NBA's 11 POs" },
-  { value: 'nba12', label: 'The earlier 12' },
+  { value: 'nba12', label: 'Earlier 12' },
   { value: 'none', label: 'Write my own' },
 ];
 
@@ -45,14 +45,14 @@ export function ProgrammeSheet({ programme, onClose, onSaved }: ProgrammeSheetPr
         name="name"
         label="Name"
         kind="name"
-        placeholder="B.E. Computer Science"
+        placeholder="e.g. B.E. Computer Science"
       />
       <TextField
         control={form.control}
         name="code"
         label="Short code"
         kind="code"
-        placeholder="CSE"
+        placeholder="e.g. CSE"
       />
       {!programme && (
         <ChipsField

@@ -67,7 +67,7 @@ export function CalculationSettingsScreen({
         <ListRow
           icon="speedometer"
           title="CO attainment"
-          subtitle="A level is the share of the class that meets a CO."
+          subtitle="Set by how much of the class meets it."
         />
         <LevelScale level1Pct={level1Pct} level2Pct={level2Pct} level3Pct={level3Pct} />
         <Row align="flex-start">
@@ -87,7 +87,7 @@ export function CalculationSettingsScreen({
           name="coThresholdPct"
           label="CO threshold"
           suffix="%"
-          hint="A student meets a CO with at least this share of its marks."
+          hint="A student meets a CO with this share of its marks."
         />
         <ChipsField
           control={control}

@@ -17,7 +17,7 @@ import { useSession } from '../../../hooks/useSession';
 
 const MODULE_DETAILS: Record<ModuleName, { icon: IconName; description: string }> = {
   attendance: { icon: 'checkbox', description: 'Sessions and shortage warnings' },
-  actions: { icon: 'flag', description: 'Improvement actions and comments' },
+  actions: { icon: 'flag', description: 'Improvement and follow-up' },
   fees: { icon: 'wallet', description: 'Dues, receipts and revenue' },
   eligibility: { icon: 'shield-checkmark', description: 'Who may sit the exams' },
   leave: { icon: 'calendar', description: 'Requests and approvals' },

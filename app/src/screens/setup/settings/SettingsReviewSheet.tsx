@@ -35,8 +35,8 @@ function LevelPreview({ jobId }: { jobId: string }): ReactElement {
       </Text>
       <FigureRow
         figures={[
-          { label: 'Go up', value: raisedCount, tone: 'success' },
-          { label: 'Go down', value: loweredCount, tone: 'danger' },
+          { label: 'Go up', value: raisedCount, tone: raisedCount > 0 ? 'success' : undefined },
+          { label: 'Go down', value: loweredCount, tone: loweredCount > 0 ? 'danger' : undefined },
           { label: 'Stay', value: unchangedCount },
         ]}
       />

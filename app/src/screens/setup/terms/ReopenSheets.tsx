@@ -15,7 +15,7 @@ const REASON_FIELD = {
   name: 'reason',
   label: 'Reason',
   kind: 'multiline',
-  placeholder: 'University results arrived late',
+  placeholder: 'e.g. University results arrived late',
   hint: 'Kept in the audit log with your name.',
 } as const;
 

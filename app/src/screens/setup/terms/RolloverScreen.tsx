@@ -98,8 +98,8 @@ function SourceChoice({ targetTerm, onChosen }: SourceChoiceProps): ReactElement
       <HeroCard>
         <ListRow
           leading={<IconTile icon="copy" size={52} />}
-          title="Start from a term that you have taught"
-          subtitle="Outcomes, mappings and assessments are copied. Marks and attendance are not."
+          title="Start from an earlier term"
+          subtitle="Outcomes, mappings and assessments are copied, without any marks."
         />
       </HeroCard>
       <SectionHeader title="Copy from" />

@@ -11,6 +11,7 @@ import { useConfirm } from '../../../components/OverlayProvider';
 import { PendingState } from '../../../components/ReadStates';
 import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
+import { Spinner } from '../../../components/Spinner';
 import { useCommand } from '../../../hooks/useCommand';
 import { useCount } from '../../../hooks/useRead';
 import { useSession } from '../../../hooks/useSession';
@@ -54,23 +55,28 @@ function TermDetail({ term }: { term: Term }): ReactElement {
 
   return (
     <Screen
-      title="Term"
+      title={name}
+      subtitle="Term"
       actions={
-        <OverflowMenu
-          items={[
-            isOpen && {
-              label: 'Edit name and dates',
-              icon: 'create',
-              onPress: () => setOpenSheet('edit'),
-            },
-            {
-              label: 'Delete term',
-              icon: 'trash',
-              isDestructive: true,
-              onPress: () => void requestDeletion(),
-            },
-          ]}
-        />
+        previewDeletion.isPending || deleteTerm.isPending ? (
+          <Spinner />
+        ) : (
+          <OverflowMenu
+            items={[
+              isOpen && {
+                label: 'Edit name and dates',
+                icon: 'create',
+                onPress: () => setOpenSheet('edit'),
+              },
+              {
+                label: 'Delete term',
+                icon: 'trash',
+                isDestructive: true,
+                onPress: () => void requestDeletion(),
+              },
+            ]}
+          />
+        )
       }
       footer={
         isOpen ? (

@@ -37,7 +37,7 @@ export function TermSheet({ term, onClose }: TermSheetProps): ReactElement {
         name="name"
         label="Name"
         kind="name"
-        placeholder="Odd semester"
+        placeholder="e.g. Odd semester"
       />
       <DateField control={form.control} name="startDate" label="First day" />
       <DateField
