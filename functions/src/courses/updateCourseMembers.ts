@@ -20,12 +20,13 @@ async function findIdsListingAny(
   fieldName: string,
   ids: string[],
 ): Promise<string[]> {
-  const snapshots = await Promise.all(
-    chunk(ids, MAX_IN_FILTER_SIZE).map((values) =>
-      query.where(fieldName, 'array-contains-any', values).select().get(),
-    ),
-  );
-  return snapshots.flatMap(({ docs }) => docs.map(({ id }) => id));
+  const foundIds: string[] = [];
+  // One query at a time, because an import can change thousands of members.
+  for (const values of chunk(ids, MAX_IN_FILTER_SIZE)) {
+    const { docs } = await query.where(fieldName, 'array-contains-any', values).select().get();
+    foundIds.push(...docs.map(({ id }) => id));
+  }
+  return foundIds;
 }
 
 async function findCourseIds(institutionId: string, memberships: Membership[]): Promise<string[]> {
