@@ -32,6 +32,7 @@ const ALL_COLLECTIONS = [
   ...ADMIN_COLLECTIONS,
   'eligibilityStatuses',
   'counters',
+  'studentBalances',
 ];
 
 let college: College;

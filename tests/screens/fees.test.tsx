@@ -187,6 +187,7 @@ describe('eligibility', () => {
     await pressButton('Override the rules');
     await fillField('Note', 'Condoned');
     await pressButton('Save override');
+    await screen.findByText('Override saved');
     await screen.findByText(/Decided by the college/);
     await pressButton('Withdraw the override');
     await pressButton(/^Withdraw$/);

@@ -1,10 +1,11 @@
-import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { groupBy, sortBy, sum, sumBy } from 'es-toolkit';
 
 import type { CalendarDate } from '../dates';
 import { formatPercentage, getPercentage } from '../numbers';
 import { compareNaturally } from '../text';
 import { getAcademicYear } from './academicYears';
 import type {
+  Balance,
   DayBook,
   FeeHeadRevenue,
   ProgrammeRevenue,
@@ -67,14 +68,22 @@ export function findDefaultRevenue(
   return startedYears.at(-1) ?? billedYears[0];
 }
 
+/** A student who was never billed has no `balance`. */
+export function getOverdueBalancePaise(balance: Balance | undefined, today: CalendarDate): number {
+  return sumBy(
+    Object.entries(balance?.outstandingPaiseByDueDate ?? {}),
+    ([dueDate, amountPaise]) => (dueDate < today ? amountPaise : 0),
+  );
+}
+
 function addRevenues(revenues: FeeHeadRevenue[], today: CalendarDate): RevenueFigures {
-  const balances = revenues.flatMap((revenue) => Object.entries(revenue.outstandingPaiseByDueDate));
+  const balances = revenues.flatMap((revenue) => Object.values(revenue.outstandingPaiseByDueDate));
   return {
     billedPaise: sumBy(revenues, ({ billedPaise }) => billedPaise),
     collectedPaise: sumBy(revenues, ({ collectedPaise }) => collectedPaise),
     waivedPaise: sumBy(revenues, ({ waivedPaise }) => waivedPaise),
-    outstandingPaise: sumBy(balances, ([, amountPaise]) => amountPaise),
-    overduePaise: sumBy(balances, ([dueDate, amountPaise]) => (dueDate < today ? amountPaise : 0)),
+    outstandingPaise: sum(balances),
+    overduePaise: sumBy(revenues, (revenue) => getOverdueBalancePaise(revenue, today)),
   };
 }
 

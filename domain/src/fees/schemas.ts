@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 
+import { DATE_ORDERS } from '../files/readDate';
 import { uploadedFileSchema } from '../files/types';
 import {
   calendarDateSchema,
@@ -8,7 +9,6 @@ import {
   idSchema,
 } from '../schemas';
 import { MAX_ACADEMIC_YEAR, MIN_ACADEMIC_YEAR } from './academicYears';
-import { DATE_ORDERS } from './import/types';
 import { formatRupees, PAISE_PER_RUPEE } from './money';
 import {
   MAX_AMOUNT_PAISE,

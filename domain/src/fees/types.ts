@@ -120,10 +120,12 @@ export interface RevenueTotals {
   waivedPaise: number;
 }
 
-export interface FeeHeadRevenue extends RevenueTotals {
+export interface Balance {
   /** Gives the overdue amount for any date, with no write when a due date passes. */
   outstandingPaiseByDueDate: Record<CalendarDate, number>;
 }
+
+export type FeeHeadRevenue = RevenueTotals & Balance;
 
 /** One programme's running totals for an academic year. */
 export interface ProgrammeRevenue {
@@ -156,6 +158,8 @@ export const paymentClaimCollection = defineInstitutionCollection<PaymentClaim>(
 export const programmeRevenueCollection =
   defineInstitutionCollection<ProgrammeRevenue>('programmeRevenues');
 export const yearRevenueCollection = defineInstitutionCollection<YearRevenue>('yearRevenues');
+/** Keyed by student id, so that eligibility needs one read per student. Only the server reads it. */
+export const studentBalanceCollection = defineInstitutionCollection<Balance>('studentBalances');
 export const dayBookCollection = defineInstitutionCollection<DayBook>('dayBooks');
 
 export function getReceiptCounterPath(institutionId: string): DocumentPath<{ lastNumber: number }> {

@@ -1,9 +1,10 @@
 import type { eligibilityCommands } from '@sopan/domain/eligibility/commands';
 
+import { readOpenTermIds } from '../institution/institutionDocuments';
 import type { ServerFeature } from '../serverFeature';
 import { exportEligibility } from './exportEligibility';
 import { overrideEligibility, withdrawEligibilityOverride } from './overrides';
-import { readOpenTermIds, refreshEligibility } from './refreshEligibility';
+import { refreshEligibility } from './refreshEligibility';
 import { applyRulesJob, saveEligibilityRules } from './rules';
 
 export const eligibilityFeature: ServerFeature<typeof eligibilityCommands> = {

@@ -12,18 +12,18 @@ import {
   type EligibilityStatus,
   eligibilityStatusCollection,
 } from '@sopan/domain/eligibility/types';
-import { getOverduePaise } from '@sopan/domain/fees/dues';
+import { getOverdueBalancePaise } from '@sopan/domain/fees/revenue';
+import { studentBalanceCollection } from '@sopan/domain/fees/types';
 import { institutionCollection, termCollection } from '@sopan/domain/institution/types';
 import { membershipCollection } from '@sopan/domain/people/types';
 import { getStudentReportId, studentReportCollection } from '@sopan/domain/reports/types';
 import { chunk, isEqual, uniq } from 'es-toolkit';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
-import { getCollection, getReference, type Reader, readDocument, readDocuments } from '../database';
+import { getReference, type Reader, readDocument, readDocuments } from '../database';
 import type { Dependencies } from '../dependencies';
-import { queryOverdueDues } from '../fees/overdueDues';
-import { MAX_IN_FILTER_SIZE } from '../firestoreLimits';
 
+const STUDENTS_PER_TRANSACTION = 60;
 /** The recomputes of a class's courses contend for the same students. */
 const MAX_ATTEMPT_COUNT = 15;
 
@@ -43,12 +43,6 @@ export async function readEligibilityRules(
   return (await readDocument(reader, path)) ?? DEFAULT_ELIGIBILITY_RULES;
 }
 
-export async function readOpenTermIds(institutionId: string): Promise<string[]> {
-  const terms = getCollection(termCollection.getPath(institutionId));
-  const { docs } = await terms.where('status', '==', 'open').get();
-  return docs.map(({ id }) => id);
-}
-
 async function refreshStatuses(
   transaction: Transaction,
   { institutionId, termId, studentIds }: EligibilityRefresh,
@@ -64,7 +58,7 @@ async function refreshStatuses(
   const today = getCalendarDate(now, institution.timeZone);
   const reportIds = studentIds.map((studentId) => getStudentReportId(termId, studentId));
 
-  const [students, reports, storedStatuses, overdueSnapshot] = await Promise.all([
+  const [students, reports, storedStatuses, balances] = await Promise.all([
     readDocuments(
       transaction,
       studentIds.map((id) => membershipCollection.getDocumentPath(institutionId, id)),
@@ -77,9 +71,11 @@ async function refreshStatuses(
       transaction,
       reportIds.map((id) => eligibilityStatusCollection.getDocumentPath(institutionId, id)),
     ),
-    transaction.get(queryOverdueDues(institutionId, today).where('studentId', 'in', studentIds)),
+    readDocuments(
+      transaction,
+      studentIds.map((id) => studentBalanceCollection.getDocumentPath(institutionId, id)),
+    ),
   ]);
-  const overdueDues = overdueSnapshot.docs.map((document) => document.data());
 
   reportIds.forEach((id, index) => {
     const reference = getReference(eligibilityStatusCollection.getDocumentPath(institutionId, id));
@@ -90,10 +86,9 @@ async function refreshStatuses(
       if (storedStatus) transaction.delete(reference);
       return;
     }
-    const studentDues = overdueDues.filter(({ studentId }) => studentId === student.id);
     const checks = evaluateRules(rules, institution.settings.minAttendancePct, {
       courses,
-      overduePaise: getOverduePaise(studentDues, today),
+      overduePaise: getOverdueBalancePaise(balances[index], today),
     });
     const status: EligibilityStatus = {
       id,
@@ -124,7 +119,7 @@ export async function refreshEligibility(
     if (!customRules.some(({ metric }) => metric === 'internalMarks')) return;
   }
   await Promise.all(
-    chunk(uniq(refresh.studentIds), MAX_IN_FILTER_SIZE).map((studentIds) =>
+    chunk(uniq(refresh.studentIds), STUDENTS_PER_TRANSACTION).map((studentIds) =>
       database.runTransaction(
         (transaction) =>
           refreshStatuses(transaction, { ...refresh, studentIds }, dependencies.getNow()),

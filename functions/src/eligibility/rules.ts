@@ -11,8 +11,9 @@ import type { Query } from 'firebase-admin/firestore';
 
 import type { CommandContext } from '../commands/types';
 import { getCollection, getReference } from '../database';
+import { readOpenTermIds } from '../institution/institutionDocuments';
 import { type JobDefinition, startJob } from '../jobs/defineJob';
-import { readOpenTermIds, refreshEligibility } from './refreshEligibility';
+import { refreshEligibility } from './refreshEligibility';
 
 const STUDENTS_PER_STEP = 300;
 

@@ -3,12 +3,12 @@ import { type FeeDue, feeDueCollection } from '@sopan/domain/fees/types';
 import type { CommandContext } from '../commands/types';
 import { getReference } from '../database';
 import { applyDueChanges } from '../eligibility/applyDueChanges';
-import { writeDueRevenue } from './writeRevenue';
+import { writeDueRevenue, writeStudentBalances } from './writeRevenue';
 
 export type DuesContext = Pick<CommandContext, 'transaction' | 'institution' | 'today'>;
 
 /**
- * Replaces `previousDues` with `nextDues`, together with the revenue totals and the eligibility
+ * Replaces `previousDues` with `nextDues`, together with the running totals and the eligibility
  * that follow from them. A previous due without a next version is deleted. It reads before it
  * writes: call it after the caller's reads and before the caller's writes.
  */
@@ -27,8 +27,10 @@ export async function saveDues(
   for (const due of nextDues) {
     transaction.set(getReference(feeDueCollection.getDocumentPath(institutionId, due.id)), due);
   }
-  writeDueRevenue(transaction, institutionId, [
+  const entries = [
     ...previousDues.map((due) => ({ due, sign: -1 as const })),
     ...nextDues.map((due) => ({ due, sign: 1 as const })),
-  ]);
+  ];
+  writeDueRevenue(transaction, institutionId, entries);
+  writeStudentBalances(transaction, institutionId, entries);
 }

@@ -4,6 +4,7 @@ import {
   type FeeDue,
   type FeePayment,
   programmeRevenueCollection,
+  studentBalanceCollection,
   yearRevenueCollection,
 } from '@sopan/domain/fees/types';
 import { groupBy, mapValues, sumBy } from 'es-toolkit';
@@ -29,14 +30,29 @@ function incrementTotals(entries: DueEntry[]): Record<string, FieldValue> {
   };
 }
 
-function incrementFeeHeadRevenue(entries: DueEntry[]): object {
+function incrementBalance(entries: DueEntry[]): object {
   const entriesByDueDate = groupBy(entries, ({ due }) => due.dueDate);
   return {
-    ...incrementTotals(entries),
     outstandingPaiseByDueDate: mapValues(entriesByDueDate, (dateEntries) =>
       incrementBy(dateEntries, getRemainingPaise),
     ),
   };
+}
+
+function incrementFeeHeadRevenue(entries: DueEntry[]): object {
+  return { ...incrementTotals(entries), ...incrementBalance(entries) };
+}
+
+export function writeStudentBalances(
+  writer: Writer,
+  institutionId: string,
+  entries: DueEntry[],
+): void {
+  const entriesByStudentId = groupBy(entries, ({ due }) => due.studentId);
+  for (const [studentId, studentEntries] of Object.entries(entriesByStudentId)) {
+    const path = studentBalanceCollection.getDocumentPath(institutionId, studentId);
+    writer.set(getReference(path), incrementBalance(studentEntries), { merge: true });
+  }
 }
 
 /** Increments need no read, so the cost does not depend on the college's size. */

@@ -2,7 +2,11 @@ import type { CommandInput, CommandName } from '@sopan/domain/commands/commandTa
 import { addCalendarDays } from '@sopan/domain/dates';
 import { RefusalError } from '@sopan/domain/errors';
 import { getOverduePaise, getRemainingPaise, getWaivedPaise } from '@sopan/domain/fees/dues';
-import { listMonthlyCollections, summarizeRevenue } from '@sopan/domain/fees/revenue';
+import {
+  getOverdueBalancePaise,
+  listMonthlyCollections,
+  summarizeRevenue,
+} from '@sopan/domain/fees/revenue';
 import {
   dayBookCollection,
   type FeeDue,
@@ -10,15 +14,16 @@ import {
   type FeePayment,
   feePaymentCollection,
   programmeRevenueCollection,
+  studentBalanceCollection,
   yearRevenueCollection,
 } from '@sopan/domain/fees/types';
 import { dispatchCommand } from '@sopan/functions/commands/dispatchCommand';
-import { range, sortBy, sumBy } from 'es-toolkit';
+import { groupBy, range, sortBy, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { buildCommandRequest } from '../../../dev/fixtures/commandRequest';
 import { type College, createCollege } from '../../support/college';
-import { readStoredDocuments } from '../../support/database';
+import { readStoredDocument, readStoredDocuments } from '../../support/database';
 import { createTestDependencies } from '../../support/dependencies';
 import { buildPayment, createDue, createFeeHead } from '../../support/fees';
 
@@ -81,6 +86,12 @@ async function expectBalancedBooks({ institutionId, today }: College, { dues, pa
       sumBy(allocations, (item) => (item.dueId === due.id ? item.amountPaise : 0)),
     );
     expect(getRemainingPaise(due)).toBeGreaterThanOrEqual(0);
+  }
+  for (const [studentId, studentDues] of Object.entries(groupBy(dues, (due) => due.studentId))) {
+    const balance = await readStoredDocument(
+      studentBalanceCollection.getDocumentPath(institutionId, studentId),
+    );
+    expect(getOverdueBalancePaise(balance, today)).toBe(getOverduePaise(studentDues, today));
   }
   for (const year of years) {
     const yearDues = dues.filter(({ academicYear }) => academicYear === year.academicYear);

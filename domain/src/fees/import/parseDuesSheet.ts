@@ -1,7 +1,6 @@
 import { groupBy, memoize, sortBy } from 'es-toolkit';
 
 import { formatDate } from '../../dates';
-import { RefusalError } from '../../errors';
 import {
   findHeader,
   getCellText,
@@ -9,6 +8,8 @@ import {
   normalizeHeading,
   ROLL_NUMBER_HEADINGS,
 } from '../../files/columns';
+import { createFileError } from '../../files/fileError';
+import { type DateOrder, readDate } from '../../files/readDate';
 import {
   isTruncatedRollNumber,
   normalizeRollNumber,
@@ -16,18 +17,11 @@ import {
 } from '../../files/rollNumbers';
 import type { Worksheet } from '../../files/types';
 import { formatList } from '../../text';
-import { formatAcademicYear, parseAcademicYear } from '../academicYears';
+import { formatAcademicYear, MIN_ACADEMIC_YEAR, parseAcademicYear } from '../academicYears';
 import { getInstalmentTitle } from '../dues';
 import { formatRupees, parseRupees } from '../money';
 import { type AcademicYear, type FeeHead, MAX_AMOUNT_PAISE } from '../types';
-import { readDueDate } from './dueDates';
-import {
-  type AmbiguousDate,
-  type DateOrder,
-  type DueRow,
-  MAX_IMPORT_ROW_COUNT,
-  type RowProblem,
-} from './types';
+import { type AmbiguousDate, type DueRow, MAX_IMPORT_ROW_COUNT, type RowProblem } from './types';
 
 /** The first heading of each field is the template's. */
 export const DUES_HEADINGS = {
@@ -58,10 +52,6 @@ export interface DuesSheet {
 }
 
 type RowOutcome = { row: DueRow } | { message: string } | { ambiguousDate: AmbiguousDate };
-
-function createFileError(message: string, userMessage: string): RefusalError {
-  return new RefusalError('invalid-argument', message, { userMessage, fieldName: 'file' });
-}
 
 function findDuesTable(worksheets: Worksheet[]): { rows: string[][]; header: Header<Field> } {
   const tables = worksheets.map(({ rows }) => {
@@ -103,7 +93,7 @@ function createRowParser(
   const feeHeadByName = new Map(
     options.feeHeads.map((head) => [normalizeHeading(head.name), head]),
   );
-  const readDate = memoize(readDueDate);
+  const readDueDate = memoize((text: string) => readDate(text, MIN_ACADEMIC_YEAR));
 
   return (getText, rowNumber) => {
     const rollNumber = normalizeRollNumber(getText('rollNumber'));
@@ -126,7 +116,7 @@ function createRowParser(
     }
 
     const text = getText('dueDate');
-    const readings = readDate(text);
+    const readings = readDueDate(text);
     const { dayFirst, monthFirst } = readings;
     if (options.dateOrder === null && dayFirst && monthFirst && dayFirst !== monthFirst) {
       return { ambiguousDate: { rowNumber, text, dayFirst, monthFirst } };

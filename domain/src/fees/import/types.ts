@@ -4,10 +4,6 @@ import type { AcademicYear } from '../types';
 export const MAX_IMPORT_ROW_COUNT = 40_000;
 export const MAX_LISTED_PROBLEM_COUNT = 50;
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
-
-export type DateOrder = (typeof DATE_ORDERS)[number];
-
 export interface DueRow {
   /** As the spreadsheet numbers it. */
   rowNumber: number;

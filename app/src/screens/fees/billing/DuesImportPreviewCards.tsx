@@ -1,11 +1,7 @@
 import { formatDate } from '@sopan/domain/dates';
-import {
-  type AmbiguousDate,
-  DATE_ORDERS,
-  type DateOrder,
-  type DuesImportPreview,
-} from '@sopan/domain/fees/import/types';
+import type { AmbiguousDate, DuesImportPreview } from '@sopan/domain/fees/import/types';
 import { formatRupees } from '@sopan/domain/fees/money';
+import { DATE_ORDERS, type DateOrder } from '@sopan/domain/files/readDate';
 import { formatCount } from '@sopan/domain/text';
 import type { ReactElement } from 'react';
 
