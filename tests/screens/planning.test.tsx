@@ -86,8 +86,8 @@ describe('planning a course', () => {
     await app.navigate('CourseDetail', { courseId: course.id, tab: 'assessments' });
     await pressButton(/Share a weight/);
     await fillField('Name', 'Test and retest');
-    await pressButton('Midterm');
-    await pressButton('Retest');
+    fireEvent.press(await screen.findByLabelText('Midterm'));
+    fireEvent.press(screen.getByLabelText('Retest'));
     await fillField('Shared weight', '30');
     await pressButton('Save group');
     await screen.findByText('Best 1 of 2 · 30% together');
@@ -166,7 +166,7 @@ describe('planning a course', () => {
     await app.openTab('Courses');
     await screen.findByText('80% of marks so far');
     app.openLink(buildLinkPath('CourseDetail', { courseId: course.id }));
-    await screen.findByText('Statement of CO1');
+    await screen.findByText('Aditi Rao · CS001');
     expect(screen.queryByRole('tab', { name: 'Students' })).toBeNull();
   });
 });
