@@ -66,6 +66,31 @@ test('an import previews the faulty row and saves the others', async () => {
   expect(await screen.findByText('1 row imported')).toBeOnTheScreen();
 });
 
+test('an unusable file is refused beside the file field', async () => {
+  const app = await renderApp(college.admin);
+  await app.navigate('RosterImport');
+  app.queueFile('notes.csv', 'Gita Sen,CS010');
+  await pressButton(/Choose a file/);
+  await screen.findByText('notes.csv');
+  await pressButton('Preview');
+
+  expect(await screen.findByText(/No header row was found/)).toBeOnTheScreen();
+});
+
+test('a parent link made on the screen appears in the audit log', async () => {
+  const app = await renderApp(college.admin);
+  await app.navigate('PersonDetail', { membershipId: college.students[1]!.id });
+  await pressButton('Link a parent');
+  await pressButton(/Prakash Rao/);
+  await pressButton('Link parent');
+  await screen.findByText('Parent linked');
+  await app.navigate('AuditLog');
+
+  expect(
+    await screen.findByText('Linked Prakash Rao as a parent of Bharat Nair (CS002).'),
+  ).toBeOnTheScreen();
+});
+
 test('a user without a membership deletes their account', async () => {
   const userId = await activateUser(createEmail());
   await renderApp({ userId });

@@ -29,5 +29,9 @@ export const EXPORTED_COLLECTION_IDS = [
   'skillRatings',
   'notices',
   'noticeReceipts',
+  'outcomeSurveys',
+  'evidencePacks',
+  'yearlyFigures',
+  'facultyTables',
   'auditEntries',
 ];

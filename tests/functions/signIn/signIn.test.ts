@@ -117,7 +117,8 @@ test('a code does not work for another e-mail', async () => {
 test('the right code works on the fifth try', async () => {
   const email = createEmail();
   const code = await obtainCode(email);
-  for (const _ of range(4)) await getRefusal(submitCode(email, getWrongCode(code)));
+  for (let tryCount = 0; tryCount < 4; tryCount += 1)
+    await getRefusal(submitCode(email, getWrongCode(code)));
 
   expect(await submitCode(email, code)).toHaveProperty('customToken');
 });
@@ -153,7 +154,7 @@ describe('request limits', () => {
 
   async function exhaustEmailLimit(): Promise<string> {
     const email = createEmail();
-    for (const _ of range(MAX_REQUESTS_PER_EMAIL)) {
+    for (let requestCount = 0; requestCount < MAX_REQUESTS_PER_EMAIL; requestCount += 1) {
       await requestCode(dependencies, { email }, randomUUID());
     }
     return email;

@@ -136,7 +136,7 @@ export function DataExportScreen(): ReactElement {
           [
             'wallet',
             'Office records',
-            'Fees, eligibility, leave dates, notices and the audit log.',
+            'Fees, eligibility, leave dates, notices, accreditation figures and the audit log.',
           ],
         ]}
       />

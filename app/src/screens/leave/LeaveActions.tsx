@@ -56,7 +56,7 @@ export function DecisionButtons({
         <Button label="Reject" variant="dangerTinted" onPress={() => onSelect('rejected')} />
       </Stack>
       <Stack fills>
-        <Button label="Approve" icon="checkmark" onPress={() => onSelect('approved')} />
+        <Button label="Approve" onPress={() => onSelect('approved')} />
       </Stack>
     </Row>
   );
