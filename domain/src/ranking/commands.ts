@@ -24,10 +24,13 @@ export interface FacultyImportPreview extends Omit<FacultySheet, 'rows'> {
 
 const yearSchema = yup.number().required().integer().min(MIN_ACADEMIC_YEAR).max(MAX_ACADEMIC_YEAR);
 
-const tableValuesSchema = yup.lazy((_, { parent }) => {
-  const table = findFigureTable(parent?.tableId);
-  return table ? createTableSchema(table) : yup.object();
-}) as yup.Lazy<FigureValues>;
+const tableValuesSchema = yup
+  .mixed<FigureValues>()
+  .required()
+  .when('tableId', ([tableId], schema) => {
+    const table = findFigureTable(tableId);
+    return table ? createTableSchema(table) : schema;
+  });
 
 const facultyFileSchema = yup.object({
   file: uploadedFileSchema,

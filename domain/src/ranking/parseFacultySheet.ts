@@ -67,7 +67,7 @@ function findFacultyTable(worksheets: Worksheet[]): {
   );
 }
 
-/** Skips empty rows, a repeated header, and totals or signatures that have no other cell. */
+/** Skips empty rows, a repeated header and a total. */
 function readTextRows(rows: string[][], header: Header<FacultyColumn>): TextRow[] {
   return rows.flatMap((row, rowIndex) => {
     const cells = mapValues(FACULTY_HEADINGS, (_, column) => {
