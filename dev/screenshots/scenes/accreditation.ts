@@ -17,7 +17,7 @@ export const scenes: Scene[] = [
   { ...PACK, name: 'pack' },
   { ...PACK, name: 'pack-period', steps: pressButton(/^Term or batch/) },
   { ...PACK, name: 'pack-empty', login: 'newadmin' },
-  { ...PACK, name: 'packs', steps: pressButton(/Generated packs/) },
+  { ...PACK, name: 'packs', steps: pressButton('Earlier packs') },
   { ...SURVEYS, name: 'surveys' },
   { ...SURVEYS, name: 'survey-form', steps: pressButton(/Exit survey/) },
   {

@@ -8,6 +8,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Dropdown } from '../../components/DropdownPill';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/ReadStates';
 import { Screen } from '../../components/Screen';
@@ -108,6 +109,7 @@ function ProgrammePack({
       title={TITLE}
       subtitle={name}
       isScrollable={false}
+      actions={<IconButton icon="time-outline" label="Earlier packs" onPress={openPacks} />}
       toolbar={
         <Row>
           <Dropdown

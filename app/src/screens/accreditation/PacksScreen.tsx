@@ -64,7 +64,7 @@ function PackCard({ pack }: { pack: EvidencePack }): ReactElement {
       <ListRow
         icon="document-text"
         title={scopeLabel}
-        subtitle={`${formatDateTime(createdAt, institution.timeZone)} · ${createdBy.name}`}
+        subtitle={`${formatDateTime(createdAt, institution.timeZone)}\nBy ${createdBy.name}`}
       >
         {contents ? (
           <ContentsBadges {...contents} />

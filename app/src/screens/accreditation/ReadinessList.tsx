@@ -60,12 +60,8 @@ export function ReadinessList({
       getKey={({ criterion, course }) => `${criterion} ${course?.courseId}`}
       getSectionTitle={() => 'Gaps'}
       renderItem={(gap) => <GapRow gap={gap} programmeId={programmeId} />}
-      header={
-        <>
-          <ReadinessCards readiness={readiness} />
-          <RowGroup>{children}</RowGroup>
-        </>
-      }
+      header={<ReadinessCards readiness={readiness} />}
+      listFooter={<RowGroup>{children}</RowGroup>}
       empty={{
         icon: 'checkmark-circle',
         tone: 'success',

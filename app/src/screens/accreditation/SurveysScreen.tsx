@@ -23,13 +23,13 @@ interface SurveyRowProps {
 function SurveyRow({ survey, onPress }: SurveyRowProps): ReactElement {
   const { kind, termId, batch, responseCount, averageByPoId, maxRating } = survey;
   const term = useSession().terms.find(({ id }) => id === termId);
-  const details = [term?.name, batch && formatBatch(batch), formatCount(responseCount, 'response')];
+  const period = compact([term?.name, batch && formatBatch(batch)]).join(' · ');
   return (
     <ListRow
       icon={kind === 'exit' ? 'school' : 'briefcase'}
       tone={kind === 'exit' ? 'primary' : 'success'}
       title={SURVEY_KIND_LABELS[kind]}
-      subtitle={compact(details).join(' · ')}
+      subtitle={`${period}\n${formatCount(responseCount, 'response')}`}
       value={`${mean(Object.values(averageByPoId)).toFixed(1)} of ${maxRating}`}
       onPress={onPress}
     />

@@ -84,7 +84,7 @@ function TableSections(props: TablesProps): ReactElement {
           icon="trending-up"
           tone="success"
           title="NBA indices"
-          subtitle="Enrolment, success, placement and faculty"
+          subtitle="Marks and trends by programme"
           onPress={() => navigate('NbaIndices', { reportingYear })}
         />
       </Card>

@@ -8,11 +8,11 @@ import { buildTextColumn, groupCoursesByTerm } from './columns';
 
 /** Keyed by subheading. */
 export const METHOD_PARAGRAPHS = {
-  'Course outcomes': [
+  'CO attainment': [
     "A student achieves a course outcome (CO) when their marks on its questions reach the CO threshold. Blank and absent marks are left out of both the earned and the maximum marks, a question with several COs is split equally among them, and only the best answers of a choice count. The CO's level is the highest whose threshold the share of achieving students reaches, and otherwise 0.",
     `Under "${CO_METHOD_LABELS.pooled}", a CO's attainment is its level over all assessments. Under "${CO_METHOD_LABELS.weighted}", it blends the internal (CIE) level, at the CIE weight, with the end-term (SEE) level; a part without marks leaves the whole weight to the other.`,
   ],
-  'Programme outcomes': [
+  'PO attainment': [
     `Under "${PO_METHOD_LABELS.weightedMean}", a course's PO attainment is the sum of CO attainment × mapping strength, divided by the sum of the strengths. Under "${PO_METHOD_LABELS.strengthScaled}", it is the mean strength × the mean CO attainment ÷ 3. COs without marks are left out. Direct attainment is the mean over the courses that address the PO. Each PO figure is rounded to two decimals before it is used further.`,
   ],
   'Indirect and overall attainment': [

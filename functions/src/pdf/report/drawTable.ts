@@ -7,6 +7,8 @@ import type { ReportCell, ReportTable } from './types';
 
 /** From this many columns on, the text is smaller. */
 const DENSE_COLUMN_COUNT = 10;
+/** A centred column up to this width holds figures, and gives nearly all its room to them. */
+const MAX_FIGURE_COLUMN_WIDTH = 100;
 const VERTICAL_PADDING = 3;
 /** A row taller than this may be split between pages, so that no row can exceed a page. */
 const MAX_UNSPLIT_HEIGHT = 240;
@@ -28,7 +30,7 @@ function layOutColumns({ columns }: ReportTable): Column[] {
     x: PAGE.left + unitWidth * sum(shares.slice(0, index)),
     width: unitWidth * width,
     align: align ?? 'center',
-    padding: align ? 4 : 1,
+    padding: align || unitWidth * width > MAX_FIGURE_COLUMN_WIDTH ? 4 : 1,
   }));
 }
 
