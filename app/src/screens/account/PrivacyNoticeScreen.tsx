@@ -33,6 +33,11 @@ const SECTIONS: FactSectionProps[] = [
         'Stored without your name. Faculty see averages once 5 students have answered. Admins also see comments, without names.',
       ],
       [
+        'ribbon',
+        'Faculty particulars',
+        'Age, gender, qualification and experience, if the college enters them for rankings. Admins only.',
+      ],
+      [
         'flag',
         'Actions and comments',
         "The people on the action, a student's parents and mentor, and admins.",
