@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -14,9 +15,9 @@ interface Figure {
 /** A few labelled figures side by side, inside a card. */
 export function FigureRow({ figures }: { figures: Figure[] }): ReactElement {
   return (
-    <Row align="flex-start">
+    <Row wraps align="flex-start">
       {figures.map(({ label, value, tone }) => (
-        <Stack key={label} accessible fills gap={0}>
+        <Stack key={label} accessible gap={0} style={styles.figure}>
           <Text variant="figure" tone={tone}>
             {value ?? '–'}
           </Text>
@@ -26,3 +27,5 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '28%' } });

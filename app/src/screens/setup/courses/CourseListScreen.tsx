@@ -143,7 +143,7 @@ function CourseList({ term, initialChoice, onTermChange }: CourseListProps): Rea
             <Stack fills>
               <Button
                 label="Import"
-                icon="document-text"
+
                 variant="tinted"
                 onPress={() => navigation.navigate('CourseImport', { termId })}
               />
@@ -151,7 +151,7 @@ function CourseList({ term, initialChoice, onTermChange }: CourseListProps): Rea
             <Stack fills>
               <Button
                 label="Add course"
-                icon="add"
+
                 onPress={() => navigation.navigate('CourseForm', { termId, programmeId })}
               />
             </Stack>

@@ -3,6 +3,7 @@ import { CO_METHOD_LABELS, PO_METHOD_LABELS } from '@sopan/domain/institution/se
 import type { CalculationSettings } from '@sopan/domain/institution/types';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import type { Option } from '../../../components/Chip';
@@ -70,9 +71,9 @@ export function CalculationSettingsScreen({
           subtitle="Set by how much of the class meets it."
         />
         <LevelScale level1Pct={level1Pct} level2Pct={level2Pct} level3Pct={level3Pct} />
-        <Row align="flex-start">
+        <Row wraps align="flex-start">
           {([1, 2, 3] as const).map((level) => (
-            <Stack key={level} fills>
+            <Stack key={level} style={styles.levelField}>
               <NumberField
                 control={control}
                 name={`level${level}Pct`}
@@ -164,3 +165,5 @@ export function CalculationSettingsScreen({
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ levelField: { flexGrow: 1, flexBasis: 92 } });
