@@ -13,6 +13,7 @@ import { writeCourseWithRoster } from './courseDocuments';
 import { queryTermCourses, readEnrolments } from './courseReads';
 import { courseSuspensionsCollection, readSuspendedIds, writeSuspendedIds } from './suspensions';
 
+const TYPICAL_COURSES_PER_MEMBER = 6;
 const CONCURRENT_COURSE_COUNT = 10;
 
 async function findIdsListingAny(
@@ -20,8 +21,18 @@ async function findIdsListingAny(
   fieldName: string,
   ids: string[],
 ): Promise<string[]> {
+  if (ids.length > MAX_IN_FILTER_SIZE) {
+    const documentCount = (await query.count().get()).data().count;
+    // Past this size, one pass over every document costs fewer reads than the filtered queries.
+    if (ids.length * TYPICAL_COURSES_PER_MEMBER >= documentCount) {
+      const idSet = new Set(ids);
+      const { docs } = await query.select(fieldName).get();
+      return docs
+        .filter((document) => document.get(fieldName).some((id: string) => idSet.has(id)))
+        .map(({ id }) => id);
+    }
+  }
   const foundIds: string[] = [];
-  // One query at a time, because an import can change thousands of members.
   for (const values of chunk(ids, MAX_IN_FILTER_SIZE)) {
     const { docs } = await query.where(fieldName, 'array-contains-any', values).select().get();
     foundIds.push(...docs.map(({ id }) => id));

@@ -5,6 +5,7 @@ import {
 } from '@sopan/domain/courses/types';
 import { courseReportCollection } from '@sopan/domain/reports/types';
 
+import { writeMemberships } from '../../../dev/fixtures/members';
 import {
   type College,
   createCollege,
@@ -206,6 +207,22 @@ describe('membership changes', () => {
     });
     const closedRoster = await readStoredDocument(getRosterPath(closedCourse.id));
     expect(closedRoster?.enrolmentByStudentId[student.id]?.name).toBe(student.name);
+  });
+
+  test('a change to more members than one query takes reaches every roster', async () => {
+    college = await createCollege({ studentCount: 31 });
+    const { institutionId, students } = college;
+    const courses = [
+      await createCourse(college, { students: students.slice(0, 2) }),
+      await createCourse(college, { code: 'CS302', students: students.slice(-2) }),
+    ];
+    await writeMemberships(
+      institutionId,
+      students.map((student) => ({ ...student, section: 'B' })),
+    );
+    for (const { id } of courses) {
+      await waitForDocument(getCoursePath(id), ({ sections }) => sections.join() === 'B');
+    }
   });
 
   test('a removed student is withdrawn, and enrolled again when restored', async () => {
