@@ -19,7 +19,7 @@ export interface OutcomeAttainment {
 }
 
 /** Converts an average rating out of `maxRating` to the 0–3 scale. */
-export function scaleRating(average: number, maxRating: number): number {
+function scaleRating(average: number, maxRating: number): number {
   return (average / maxRating) * MAX_LEVEL;
 }
 
@@ -33,7 +33,7 @@ export function getSurveyAttainment(survey: OutcomeSurvey, poId: string): number
 }
 
 /** The course's PO formula, with the students' confidence in place of each CO's level. */
-export function computeFeedbackPoResults(course: CourseEvidence): PoResult[] {
+function computeFeedbackPoResults(course: CourseEvidence): PoResult[] {
   const confidences = course.coResults.map(({ coId, strengthByPoId }) => {
     const confidence = course.feedback?.confidenceByCoId[coId];
     const attainment = confidence ? scaleRating(confidence.average, MAX_RATING) : null;

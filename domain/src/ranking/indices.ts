@@ -55,7 +55,7 @@ function readNumbers<FieldId extends string>(
   return isComplete ? (values as Record<FieldId, number>) : null;
 }
 
-export function readBatch(valuesByYear: ValuesByYear, admissionYear: number): Batch | null {
+function readBatch(valuesByYear: ValuesByYear, admissionYear: number): Batch | null {
   const intake = readNumbers(valuesByYear, admissionYear, ['sanctionedIntake', 'admittedCount']);
   return (
     intake && {

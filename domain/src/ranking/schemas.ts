@@ -52,7 +52,7 @@ function createShape(fields: FigureField[]): Record<string, yup.Schema> {
 }
 
 /** Null when the check passes, or while one of its fields is empty. */
-export function describeSumError(check: SumCheck, values: FigureValues): string | null {
+function describeSumError(check: SumCheck, values: FigureValues): string | null {
   const { partIds, totalIds, relation, totalDescription } = check;
   if (![...partIds, ...totalIds].every((id) => Number.isFinite(values[id]))) return null;
   const partSum = sumBy(partIds, (id) => Number(values[id]));
@@ -64,17 +64,14 @@ export function describeSumError(check: SumCheck, values: FigureValues): string 
 
 /** A failed sum is reported beside the last of its parts. */
 export function createTableSchema({ fields, checks = [] }: FigureTable): yup.AnyObjectSchema {
-  return yup
-    .object(createShape(fields))
-    .default(undefined)
-    .required()
-    .test('sums', (values, { path, createError }) => {
-      const errors = checks.flatMap((check) => {
-        const message = describeSumError(check, (values ?? {}) as FigureValues);
-        return message ? [createError({ path: `${path}.${check.partIds.at(-1)}`, message })] : [];
-      });
-      return errors.length === 0 || new yup.ValidationError(errors);
+  let schema = yup.object(createShape(fields)).default(undefined).required();
+  for (const check of checks) {
+    schema = schema.test((values, { path, createError }) => {
+      const message = describeSumError(check, (values ?? {}) as FigureValues);
+      return message === null || createError({ path: `${path}.${check.partIds.at(-1)}`, message });
     });
+  }
+  return schema;
 }
 
 const facultyShape = createShape(FACULTY_FIELDS);

@@ -4,6 +4,7 @@ import { COURSE_CHUNK_SIZE } from '@sopan/functions/accreditation/readCourses';
 import { runJob } from '@sopan/functions/jobs/runJob';
 import { millisecondsInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit';
+import { logger } from 'firebase-functions';
 
 import { type College, createCollege, createMember, createTerm } from '../../support/college';
 import { getRefusal, runCommand } from '../../support/commands';
@@ -107,6 +108,7 @@ describe('the job', () => {
     const jobPath = jobCollection.getDocumentPath(college.institutionId, jobId);
     await updateStoredDocument(packPath, { contents: null });
     await updateStoredDocument(jobPath, { status: 'running', cursor: 1 });
+    jest.spyOn(logger, 'error').mockImplementationOnce(() => {});
     const { fileStore } = createTestDependencies();
     const writeFile = () => Promise.reject(new Error('storage is unavailable'));
     await runJob(
