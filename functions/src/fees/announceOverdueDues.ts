@@ -2,13 +2,14 @@ import { formatDate, getCalendarDate } from '@sopan/domain/dates';
 import { type FeeDue, feeDueCollection } from '@sopan/domain/fees/types';
 import type { Institution } from '@sopan/domain/institution/types';
 import { buildLinkPath } from '@sopan/domain/links';
-import { groupBy, uniq } from 'es-toolkit';
+import { chunk, compact, groupBy, uniq } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { getReference } from '../database';
 import type { Dependencies } from '../dependencies';
 import { applyDueChanges } from '../eligibility/applyDueChanges';
 import { writeNotificationEvent } from '../notifications/writeNotificationEvent';
+import { readDues } from './newDues';
 import { queryOverdueDues } from './overdueDues';
 import type { DuesContext } from './saveDues';
 
@@ -37,16 +38,13 @@ function writeAnnouncements(
   }
 }
 
-/** Returns the number of dues handled. */
-async function announceNextDues(context: DuesContext, now: number): Promise<number> {
+async function announceDues(context: DuesContext, dueIds: string[], now: number): Promise<void> {
   const { transaction, institution, today } = context;
   const institutionId = institution.id;
-  const { docs } = await transaction.get(
-    queryOverdueDues(institutionId, today)
-      .where('isOverdueAnnounced', '==', false)
-      .limit(DUES_PER_TRANSACTION),
+  // A due may have been paid or deleted since it was listed.
+  const dues = compact(await readDues(transaction, institutionId, dueIds)).filter(
+    (due) => due.isOutstanding && !due.isOverdueAnnounced,
   );
-  const dues = docs.map((document) => document.data());
   const changes = { previousDues: dues, nextDues: dues };
   await applyDueChanges(transaction, { institutionId, today }, changes);
   for (const { id } of dues) {
@@ -54,7 +52,6 @@ async function announceNextDues(context: DuesContext, now: number): Promise<numb
     transaction.update(reference, { isOverdueAnnounced: true });
   }
   writeAnnouncements(context, dues, now);
-  return dues.length;
 }
 
 /**
@@ -68,10 +65,16 @@ export async function announceOverdueDues(
   if (!institution.enabledModules.includes('fees')) return;
   const now = getNow();
   const today = getCalendarDate(now, institution.timeZone);
-  let handledCount: number;
-  do {
-    handledCount = await getFirestore().runTransaction((transaction) =>
-      announceNextDues({ transaction, institution, today }, now),
+  const { docs } = await queryOverdueDues(institution.id, today)
+    .where('isOverdueAnnounced', '==', false)
+    .select()
+    .get();
+  for (const dueIds of chunk(
+    docs.map(({ id }) => id),
+    DUES_PER_TRANSACTION,
+  )) {
+    await getFirestore().runTransaction((transaction) =>
+      announceDues({ transaction, institution, today }, dueIds, now),
     );
-  } while (handledCount === DUES_PER_TRANSACTION);
+  }
 }

@@ -5,7 +5,7 @@ import type { BatchDuesInput } from '@sopan/domain/fees/schemas';
 import { type FeeDue, feeDueCollection } from '@sopan/domain/fees/types';
 import { programmeCollection } from '@sopan/domain/institution/types';
 import type { JobReference } from '@sopan/domain/jobs/types';
-import { chunk, intersection } from 'es-toolkit';
+import { intersection, uniq } from 'es-toolkit';
 import { FieldPath, getFirestore, type Query } from 'firebase-admin/firestore';
 
 import type { CommandContext } from '../commands/types';
@@ -22,8 +22,7 @@ import {
   EMPTY_RESULT,
 } from './newDues';
 
-/** Bounds the preview's concurrent queries and memory. */
-const STUDENTS_PER_PREVIEW_ROUND = 1500;
+type BilledDue = Pick<FeeDue, 'id' | 'studentId'>;
 
 interface BatchCursor {
   lastStudentId: string;
@@ -41,38 +40,43 @@ function queryBatch(
   return query;
 }
 
+/** The year's dues under the fee head. For all programmes, one query replaces one per 30 students. */
+async function readBilledDues(
+  institutionId: string,
+  { feeHeadId, academicYear, programmeId }: BatchDuesInput,
+  studentIds: string[],
+): Promise<BilledDue[]> {
+  const query = getCollection(feeDueCollection.getPath(institutionId))
+    .where('feeHeadId', '==', feeHeadId)
+    .where('academicYear', '==', academicYear)
+    .select('id', 'studentId') as Query<BilledDue>;
+  if (programmeId !== null) return queryByValues(null, query, 'studentId', studentIds);
+  return (await query.get()).docs.map((document) => document.data());
+}
+
 export async function previewBatchDues(
   { institution }: CommandContext,
   input: BatchDuesInput,
 ): Promise<BatchDuesPreview> {
   const feeHead = await requireFeeHead(getFirestore(), institution.id, input.feeHeadId);
   const { docs } = await queryBatch(institution.id, input).get();
-  const billedDuesQuery = getCollection(feeDueCollection.getPath(institution.id))
-    .where('feeHeadId', '==', input.feeHeadId)
-    .where('academicYear', '==', input.academicYear)
-    .select('id', 'studentId') as Query<Pick<FeeDue, 'id' | 'studentId'>>;
-
-  let result = EMPTY_RESULT;
-  let rebilledStudentCount = 0;
-  for (const documents of chunk(docs, STUDENTS_PER_PREVIEW_ROUND)) {
-    const students = documents.map((document) => document.data());
-    const studentIds = students.map(({ id }) => id);
-    const billedDues = await queryByValues(null, billedDuesQuery, 'studentId', studentIds);
-    const billedIds = new Set(billedDues.map(({ id }) => id));
-    const newDues = buildPlannedDues(students, feeHead, input).filter(
-      ({ id }) => !billedIds.has(id),
-    );
-    result = addToResult(result, newDues);
-    rebilledStudentCount += intersection(
-      intersection(
-        studentIds,
-        newDues.map(({ studentId }) => studentId),
-      ),
-      billedDues.map(({ studentId }) => studentId),
-    ).length;
-  }
-  const existingDueCount = docs.length * input.dueDates.length - result.dueCount;
-  return { ...result, studentCount: docs.length, existingDueCount, rebilledStudentCount };
+  const students = docs.map((document) => document.data());
+  const billedDues = await readBilledDues(
+    institution.id,
+    input,
+    students.map(({ id }) => id),
+  );
+  const billedIds = new Set(billedDues.map(({ id }) => id));
+  const plannedDues = buildPlannedDues(students, feeHead, input);
+  const newDues = plannedDues.filter(({ id }) => !billedIds.has(id));
+  const listStudentIds = (dues: BilledDue[]): string[] =>
+    uniq(dues.map(({ studentId }) => studentId));
+  return {
+    ...addToResult(EMPTY_RESULT, newDues),
+    studentCount: students.length,
+    existingDueCount: plannedDues.length - newDues.length,
+    rebilledStudentCount: intersection(listStudentIds(newDues), listStudentIds(billedDues)).length,
+  };
 }
 
 export const batchDuesJob: JobDefinition<BatchDuesInput, BatchCursor, DuesJobResult> = {

@@ -61,19 +61,23 @@ describe('batch dues', () => {
     expect(jobs.map(({ result }) => result?.dueCount)).toEqual([3, 0]);
   });
 
-  test('the preview counts the batch, without what is already billed', async () => {
-    await createMember(college, 'student', { programmeId: college.programme.id, batch: '2024' });
-    await createDue(college, { feeHeadId, academicYear: 2026, dueDate: '2026-08-10' });
-    const input = buildBatch({ dueDates: ['2026-08-10', '2027-01-10'] });
+  test.each([true, false])(
+    'the preview leaves out other batches and billed dues (all programmes: %s)',
+    async (isCollegeWide) => {
+      await createMember(college, 'student', { programmeId: college.programme.id, batch: '2024' });
+      await createDue(college, { feeHeadId, academicYear: 2026, dueDate: '2026-08-10' });
+      const programmeId = isCollegeWide ? null : college.programme.id;
+      const input = buildBatch({ programmeId, dueDates: ['2026-08-10', '2027-01-10'] });
 
-    expect(await runCommand(college.admin, 'previewBatchDues', input)).toEqual({
-      studentCount: 3,
-      dueCount: 5,
-      totalPaise: toPaise(25_000),
-      existingDueCount: 1,
-      rebilledStudentCount: 1,
-    });
-  });
+      expect(await runCommand(college.admin, 'previewBatchDues', input)).toEqual({
+        studentCount: 3,
+        dueCount: 5,
+        totalPaise: toPaise(25_000),
+        existingDueCount: 1,
+        rebilledStudentCount: 1,
+      });
+    },
+  );
 
   test('a step that runs again after a crash adds nothing and counts the same', async () => {
     await setUpCollege(30);
