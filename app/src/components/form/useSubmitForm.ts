@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -31,6 +31,22 @@ export interface SubmitForm<Values extends FieldValues> extends UseFormReturn<Va
   hasUnsavedChanges: () => boolean;
 }
 
+/** A form can open on a cached read, so it follows `defaultValues` until it is edited or sent. */
+function useLatestDefaults<Values extends FieldValues>(
+  { formState, getValues, reset }: UseFormReturn<Values>,
+  defaultValues: DefaultValues<Values>,
+): void {
+  const wasSent = formState.isSubmitting || formState.submitCount > 0;
+  const defaultsJson = JSON.stringify(defaultValues);
+  const appliedJson = useRef(defaultsJson);
+  useEffect(() => {
+    if (defaultsJson === appliedJson.current) return;
+    if (wasSent || JSON.stringify(getValues()) !== appliedJson.current) return;
+    appliedJson.current = defaultsJson;
+    reset(defaultValues);
+  }, [defaultsJson, defaultValues, wasSent, getValues, reset]);
+}
+
 /** A form that keeps its values after a failure and shows a refusal beside its field. */
 export function useSubmitForm<Values extends FieldValues, Result = unknown>({
   schema,
@@ -47,6 +63,7 @@ export function useSubmitForm<Values extends FieldValues, Result = unknown>({
   const savedValuesJson = useRef<string | null>(null);
   const isInFlight = useRef(false);
   const { isDirty } = form.formState;
+  useLatestDefaults(form, defaultValues);
 
   async function submitValues(values: Values): Promise<void> {
     const outcome = await onSubmit(values);
