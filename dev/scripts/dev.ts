@@ -10,8 +10,15 @@ import { getDevAppEnvironment, startExpo } from '../processes/expo';
 import { parseOptions } from '../processes/parseOptions';
 import { requireFreePorts } from '../processes/prerequisites';
 import { runScript, UsageError } from '../processes/runScript';
+import { waitUntil } from '../processes/waitUntil';
 import { getSeedEmail, LOGIN_DESCRIPTIONS } from '../seed/ids';
 import { seedDatabase } from '../seed/seedDatabase';
+
+const METRO_TIMEOUT_MS = 180_000;
+
+async function isMetroRunning(): Promise<boolean> {
+  return (await fetch(`http://localhost:${PORTS.metro}/status`)).ok;
+}
 
 function findLanHost(): string {
   const lanInterface = Object.values(networkInterfaces())
@@ -48,7 +55,6 @@ runScript(async () => {
   await requireFreePorts(['metro']);
   const backend = await startBackend({ lanHost, watchesFunctions: true, onMail: printMail });
   await seedDatabase();
-  printInstructions(lanHost);
 
   const metro = startExpo(
     'dev',
@@ -61,5 +67,8 @@ runScript(async () => {
       },
     },
   );
-  return Promise.race([waitForExitCode(metro), backend.exitCode]);
+  const exitCode = Promise.race([waitForExitCode(metro), backend.exitCode]);
+  const metroStart = waitUntil(isMetroRunning, METRO_TIMEOUT_MS);
+  await Promise.race([exitCode, metroStart.then(() => printInstructions(lanHost))]);
+  return exitCode;
 });
