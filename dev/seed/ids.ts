@@ -14,6 +14,8 @@ export const SEED_IDS = {
   strugglingStudent: 'cse-002',
   strongStudent: 'cse-003',
   fallingStudent: 'cse-004',
+  /** At risk; has the longest name. */
+  longNamedStudent: 'cse-012',
   /** The other child of `parent`. */
   sibling: 'ece-001',
   parent: 'parent-1',
@@ -21,6 +23,8 @@ export const SEED_IDS = {
   course: 'cs501',
   labCourse: 'cs504',
   pastCourse: 'cs301',
+  /** Has the longest title, and the faculty member with the longest name. */
+  longNamedCourse: 'cs503',
   /** These two are assessments of `course`. */
   eitherOrAssessment: 'midterm1',
   halfEnteredAssessment: 'midterm2',

@@ -7,6 +7,8 @@ export interface CourseEntry {
   facultyIndexes: number[];
   /** Added to every student's expected share of the marks. */
   ease: number;
+  /** Added to `ease` on the questions of one CO. */
+  easeByCoId?: Record<string, number>;
   /** The POs and PSOs that the course addresses besides PO1 to PO3. */
   poIds: string[];
   statements: string[];
@@ -33,7 +35,7 @@ export const CATALOGUE: ProgrammeEntry[] = [
     facultyNames: [
       'Dr. Meera Krishnan',
       'Dr. Suresh Hegde',
-      'Anjali Deshpande',
+      'Dr. Anjali Deshpande-Venkataraghavan',
       'Imran Sheikh',
       'Kavitha Murthy',
       'Joseph Mathew',
@@ -45,6 +47,7 @@ export const CATALOGUE: ProgrammeEntry[] = [
         term: 'current',
         facultyIndexes: [0],
         ease: 0.01,
+        easeByCoId: { co3: -0.025 },
         poIds: ['po4', 'po5', 'pso1'],
         statements: [
           'Model an application with entity-relationship diagrams',
@@ -60,7 +63,7 @@ export const CATALOGUE: ProgrammeEntry[] = [
         term: 'current',
         facultyIndexes: [1, 4],
         ease: 0.04,
-        poIds: ['po6', 'po11', 'pso1'],
+        poIds: ['po6', 'po7', 'po11', 'pso1'],
         statements: [
           'Explain layered network architectures',
           'Apply error detection and flow control methods',
@@ -71,7 +74,7 @@ export const CATALOGUE: ProgrammeEntry[] = [
       },
       {
         code: 'CS503',
-        title: 'Theory of Computation',
+        title: 'Formal Languages, Automata Theory and Computational Complexity',
         term: 'current',
         facultyIndexes: [2],
         ease: -0.04,

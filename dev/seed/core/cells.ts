@@ -39,6 +39,7 @@ const PROFILE_BY_STUDENT_ID: Record<string, StudentProfile> = {
   [SEED_IDS.strugglingStudent]: STRUGGLING,
   [SEED_IDS.strongStudent]: STRONG,
   [SEED_IDS.fallingStudent]: FALLING,
+  [SEED_IDS.longNamedStudent]: STRUGGLING,
   [SEED_IDS.sibling]: STEADY,
 };
 
@@ -90,8 +91,10 @@ function buildMarks(
     const progress =
       countDaysBetween(term.startDate, date) / countDaysBetween(term.startDate, term.endDate);
     return pickAnsweredItems(assessment, random).map((item): DatedValue => {
+      const coId = getCyclicItem(item.coIds, 0);
       const itemEase =
-        (EASE_BY_CO_ID[getCyclicItem(item.coIds, 0)] ?? 0) -
+        (EASE_BY_CO_ID[coId] ?? 0) +
+        (entry.easeByCoId?.[coId] ?? 0) -
         DIFFICULTY_PER_BLOOM_LEVEL * (item.bloomLevel - 2);
       const share = courseShare + profile.trend * progress + itemEase + random.getNoise(0.18);
       return [item.id, Math.round(clamp(share, 0, 1) * item.maxMarks * 2) / 2, date];
@@ -99,6 +102,7 @@ function buildMarks(
   });
 }
 
+/** Draws a value for skipped dates too, so that later draws do not depend on today's weekday. */
 function buildAttendance(
   source: CellSource,
   enrolment: Enrolment,
@@ -108,12 +112,12 @@ function buildAttendance(
   const period = Number(course.code.at(-1));
   return range(period, countDaysBetween(term.startDate, term.endDate), entry.isLab ? 7 : 4)
     .map((dayIndex) => addCalendarDays(term.startDate, dayIndex))
-    .filter((date) => date < today && !isSunday(parseISO(date)))
-    .map((date) => [
+    .map((date): DatedValue => [
       getSessionCellId({ date, period, group: enrolment }),
       random.getFraction() < profile.attendanceShare ? 'present' : 'absent',
       date,
-    ]);
+    ])
+    .filter(([, , date]) => date < today && !isSunday(parseISO(date)));
 }
 
 export function buildCells(

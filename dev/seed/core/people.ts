@@ -26,6 +26,11 @@ const FAMILY_NAMES = (
 ).split(' ');
 const PARENT_GIVEN_NAMES = ['Sunita', 'Ramesh', 'Geetha', 'Mohan', 'Usha', 'Prakash', 'Latha'];
 
+const NAME_BY_STUDENT_ID: Record<string, string> = {
+  [SEED_IDS.sibling]: 'Arjun Rao',
+  [SEED_IDS.longNamedStudent]: 'Sai Venkata Lakshmi Prasanna Chandrasekharan',
+};
+
 const LOGIN_BY_MEMBERSHIP_ID: Record<string, LoginName> = {
   [SEED_IDS.admin]: 'admin',
   [SEED_IDS.faculty]: 'faculty',
@@ -78,7 +83,7 @@ function buildStudents(
       .join(' ');
     const mentor = getCyclicItem(mentors, Math.floor(index / STUDENTS_PER_MENTOR));
     mentor.menteeIds.push(id);
-    return buildMember(id, 'student', id === SEED_IDS.sibling ? 'Arjun Rao' : name, {
+    return buildMember(id, 'student', NAME_BY_STUDENT_ID[id] ?? name, {
       rollNumber: `1KV${admissionYear % 100}${programme.rollCode}${serialNumber}`,
       programmeId: programme.id,
       batch: String(admissionYear),
