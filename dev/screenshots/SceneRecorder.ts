@@ -9,6 +9,7 @@ import { LOOPBACK_HOST, PORTS } from '../emulators/addresses';
 import { waitUntil } from '../processes/waitUntil';
 import { getSeedEmail } from '../seed/ids';
 import type { Scene } from './scene';
+import { getVariantSuffix, type Variant } from './variants';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const PHONE_ASPECT_RATIO = 844 / 390;
@@ -23,13 +24,10 @@ const DATA_URL_PATTERN = new RegExp(`//${LOOPBACK_HOST}:(${PORTS.firestore}|${PO
 
 export interface RecorderOptions {
   previewUrl: string;
-  colorSchemes: ('light' | 'dark')[];
-  width: number;
-  hasLargeText: boolean;
+  /** The scene's steps run in the first variant; the others are saved from the same page. */
+  variants: [Variant, ...Variant[]];
   /** Makes the viewport as tall as the scrolling content. */
   isFullHeight: boolean;
-  /** Added to each file name. */
-  variantSuffix: string;
 }
 
 /** Resolves once the page's text has stayed the same for `IDLE_DURATION_MS`. */
@@ -57,8 +55,10 @@ async function expandViewport(page: Page): Promise<void> {
         .map((element) => element.scrollHeight - element.clientHeight),
     ),
   );
+  if (overflowHeight === 0) return;
   const { width = 0, height = 0 } = page.viewportSize() ?? {};
   await page.setViewportSize({ width, height: Math.min(height + overflowHeight, MAX_FULL_HEIGHT) });
+  await page.waitForTimeout(IDLE_DURATION_MS);
 }
 
 function getViewportSize(width: number): ViewportSize {
@@ -76,7 +76,7 @@ export class SceneRecorder {
   ) {}
 
   static async create(browser: Browser, options: RecorderOptions): Promise<SceneRecorder> {
-    const viewport = getViewportSize(options.width);
+    const viewport = getViewportSize(options.variants[0].width);
     const page = await browser.newPage({ viewport, deviceScaleFactor: 2, isMobile: true });
     page.setDefaultTimeout(TIMEOUT_MS);
     return new SceneRecorder(page, options);
@@ -125,17 +125,13 @@ export class SceneRecorder {
       });
       await devTools.detach();
     }
-    await page.setViewportSize(getViewportSize(options.width));
-    await page.emulateMedia({ colorScheme: options.colorSchemes[0] });
   }
 
   private async openApp(login: Scene['login']): Promise<void> {
     const { page } = this;
     await page.goto(this.options.previewUrl, { timeout: 4 * TIMEOUT_MS });
     await page.waitForFunction(() => window.sopanPreview !== undefined);
-    if (this.options.hasLargeText) {
-      await page.evaluate((scale) => window.sopanPreview.setTextScale(scale), LARGE_TEXT_SCALE);
-    }
+    await this.applyVariant(this.options.variants[0]);
     if (login === null) return;
     const customToken = await getAuth().createCustomToken(await activateUser(getSeedEmail(login)));
     await page.evaluate((token) => window.sopanPreview.signIn(token), customToken);
@@ -163,19 +159,26 @@ export class SceneRecorder {
     await waitUntilIdle(page, idleOptions);
     if (state === 'offline') await page.evaluate(() => window.sopanPreview.setOnline(false));
     await steps?.(page);
-    if (this.options.isFullHeight) await expandViewport(page);
-    if (state || steps || this.options.isFullHeight) await waitUntilIdle(page, idleOptions);
+    if (state || steps) await waitUntilIdle(page, idleOptions);
+  }
+
+  private async applyVariant({ colorScheme, width, hasLargeText }: Variant): Promise<void> {
+    const { page } = this;
+    await page.setViewportSize(getViewportSize(width));
+    await page.emulateMedia({ colorScheme });
+    const textScale = hasLargeText ? LARGE_TEXT_SCALE : 1;
+    await page.evaluate((scale) => window.sopanPreview.setTextScale(scale), textScale);
   }
 
   private async savePictures({ name }: Scene): Promise<void> {
-    const { page } = this;
-    const { colorSchemes, variantSuffix } = this.options;
-    for (const [index, colorScheme] of colorSchemes.entries()) {
+    const { page, options } = this;
+    for (const [index, variant] of options.variants.entries()) {
       if (index > 0) {
-        await page.emulateMedia({ colorScheme });
+        await this.applyVariant(variant);
         await page.waitForTimeout(IDLE_DURATION_MS);
       }
-      const fileName = `${name}${colorScheme === 'dark' ? '-dark' : ''}${variantSuffix}.png`;
+      if (options.isFullHeight) await expandViewport(page);
+      const fileName = `${name}${getVariantSuffix(variant)}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
     }
   }

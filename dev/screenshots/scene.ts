@@ -19,4 +19,6 @@ export interface Scene {
   state?: 'offline' | 'loading' | 'error';
   /** Runs once the screen has loaded. */
   steps?: (page: Page) => Promise<void>;
+  /** The route that `steps` end on, when they leave the first screen. */
+  finalRoute?: string;
 }

@@ -8,16 +8,16 @@ import { requireProgram } from '../processes/prerequisites';
 import { registerCleanup, runScript, UsageError } from '../processes/runScript';
 import { loadScenes } from '../screenshots/loadScenes';
 import { exportPreview, servePreview } from '../screenshots/previewServer';
-import { type RecorderOptions, SceneRecorder } from '../screenshots/SceneRecorder';
+import { SceneRecorder } from '../screenshots/SceneRecorder';
+import { DEFAULT_WIDTH, REVIEW_VARIANTS, type Variant } from '../screenshots/variants';
 import { isDatabaseSeeded, seedDatabase } from '../seed/seedDatabase';
-
-const DEFAULT_WIDTH = 390;
 
 const COMMAND_LINE = {
   allowPositionals: true,
   options: {
     dark: { type: 'boolean', default: false },
     both: { type: 'boolean', default: false },
+    review: { type: 'boolean', default: false },
     width: { type: 'string', default: String(DEFAULT_WIDTH) },
     'large-text': { type: 'boolean', default: false },
     full: { type: 'boolean', default: false },
@@ -54,16 +54,16 @@ runScript(async () => {
     process.env.CHROMIUM_PATH ?? requireProgram('chromium', 'Install it, or set CHROMIUM_PATH.');
 
   await Promise.all([prepareBackend(values.reseed), exportPreview()]);
-  const colorSchemes: RecorderOptions['colorSchemes'] = values.both
-    ? ['light', 'dark']
-    : [values.dark ? 'dark' : 'light'];
-  const recorder = await SceneRecorder.create(await launchBrowser(executablePath), {
-    previewUrl: await servePreview(),
-    colorSchemes,
+  const variant: Variant = {
+    colorScheme: values.dark && !values.both ? 'dark' : 'light',
     width,
     hasLargeText: values['large-text'],
+  };
+  const extraVariants: Variant[] = values.both ? [{ ...variant, colorScheme: 'dark' }] : [];
+  const recorder = await SceneRecorder.create(await launchBrowser(executablePath), {
+    previewUrl: await servePreview(),
+    variants: values.review ? REVIEW_VARIANTS : [variant, ...extraVariants],
     isFullHeight: values.full,
-    variantSuffix: `${width === DEFAULT_WIDTH ? '' : `-${width}`}${values['large-text'] ? '-large' : ''}`,
   });
 
   let failureCount = 0;

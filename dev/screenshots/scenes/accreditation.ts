@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { SEED_IDS } from '../../seed/ids';
+import { buildStateScenes } from '../buildStateScenes';
 import type { Scene } from '../scene';
 
 const pressButton = (name: string | RegExp) => (page: Page) =>
@@ -17,7 +18,7 @@ export const scenes: Scene[] = [
   { ...PACK, name: 'pack' },
   { ...PACK, name: 'pack-period', steps: pressButton(/^Term or batch/) },
   { ...PACK, name: 'pack-empty', login: 'newadmin' },
-  { ...PACK, name: 'packs', steps: pressButton('Earlier packs') },
+  { ...PACK, name: 'packs', finalRoute: 'Packs', steps: pressButton('Earlier packs') },
   { ...SURVEYS, name: 'surveys' },
   { ...SURVEYS, name: 'survey-form', steps: pressButton(/Exit survey/) },
   {
@@ -26,4 +27,5 @@ export const scenes: Scene[] = [
     route: 'CourseFile',
     params: { courseId: SEED_IDS.course },
   },
+  ...buildStateScenes({ ...PACK, name: 'pack' }),
 ];

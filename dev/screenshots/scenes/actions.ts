@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import { buildStateScenes } from '../buildStateScenes';
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
 const openPracticeAction = (page: Page): Promise<void> =>
@@ -7,9 +9,15 @@ const openPracticeAction = (page: Page): Promise<void> =>
 
 export const scenes: Scene[] = [
   { name: 'list', login: 'admin', tab: 'Actions' },
-  { name: 'list-offline', login: 'faculty', tab: 'Actions', state: 'offline' },
+  ...buildStateScenes({ name: 'list', login: 'faculty', tab: 'Actions' }),
   { name: 'list-empty', login: 'newadmin', tab: 'Actions' },
-  { name: 'detail', login: 'faculty', tab: 'Actions', steps: openPracticeAction },
+  {
+    name: 'detail',
+    finalRoute: 'ActionDetail',
+    login: 'faculty',
+    tab: 'Actions',
+    steps: openPracticeAction,
+  },
   { name: 'detail-parent', login: 'parent', tab: 'Actions', steps: openPracticeAction },
   { name: 'form', login: 'admin', route: 'ActionForm' },
   {
@@ -24,4 +32,14 @@ export const scenes: Scene[] = [
   },
   { name: 'recommendations-faculty', login: 'faculty', route: 'Recommendations' },
   { name: 'recommendations-student', login: 'struggling', route: 'Recommendations' },
+  {
+    name: 'edit',
+    login: 'faculty',
+    tab: 'Actions',
+    finalRoute: 'ActionEdit',
+    steps: async (page) => {
+      await openPracticeAction(page);
+      await pressButtons('More options', /^Edit/)(page);
+    },
+  },
 ];

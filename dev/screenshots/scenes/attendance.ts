@@ -1,4 +1,5 @@
 import { SEED_IDS } from '../../seed/ids';
+import { buildStateScenes } from '../buildStateScenes';
 import type { Scene } from '../scene';
 
 const COURSE_TAB = {
@@ -39,5 +40,17 @@ export const scenes: Scene[] = [
     login: 'struggling',
     route: 'StudentAttendance',
     params: { courseId: SEED_IDS.course, studentId: SEED_IDS.strugglingStudent },
+  },
+  ...buildStateScenes({
+    name: 'session',
+    login: 'admin',
+    route: 'AttendanceSession',
+    params: { courseId: SEED_IDS.course },
+  }),
+  {
+    name: 'students-empty',
+    ...COURSE_TAB,
+    route: 'AttendanceSession',
+    steps: (page) => page.getByPlaceholder(/name or roll/i).fill('zz'),
   },
 ];

@@ -1,4 +1,5 @@
 import { SEED_IDS } from '../../seed/ids';
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
 const {
@@ -17,12 +18,6 @@ const SCOPE_SCENES = [
 
 const VIEW_NAMES = { soFar: 'so-far', forecast: 'forecast', whatToDo: 'what-to-do' };
 
-function clickButtons(...names: RegExp[]): Scene['steps'] {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
-
 const courseTab = { login: 'faculty', tab: 'Dashboards' };
 
 export const scenes: Scene[] = [
@@ -38,15 +33,21 @@ export const scenes: Scene[] = [
   { name: 'tab-offline', ...courseTab, state: 'offline' },
   { name: 'tab-parent', login: 'parent', tab: 'Dashboards' },
   { name: 'tab-empty', login: 'newadmin', tab: 'Dashboards' },
-  { name: 'explanation', ...courseTab, steps: clickButtons(/worked out: CO attainment/) },
-  { name: 'co', ...courseTab, steps: clickButtons(/^CO3:/) },
-  { name: 'question', ...courseTab, steps: clickButtons(/^Midterm \d, Q/) },
+  { name: 'explanation', ...courseTab, steps: pressButtons(/worked out: CO attainment/) },
+  { name: 'co', finalRoute: 'CoDetail', ...courseTab, steps: pressButtons(/^CO3:/) },
+  {
+    name: 'question',
+    finalRoute: 'QuestionDetail',
+    ...courseTab,
+    steps: pressButtons(/^Midterm \d, Q/),
+  },
   {
     name: 'po',
+    finalRoute: 'PoDetail',
     login: 'admin',
     route: 'Dashboard',
     params: { scope: { kind: 'programme', programmeId } },
-    steps: clickButtons(/^PO2:/),
+    steps: pressButtons(/^PO2:/),
   },
   { name: 'faculty-performance', login: 'admin', route: 'FacultyPerformance', params: { termId } },
   { name: 'profile', login: 'parent', route: 'StudentProfile', params: { studentId } },
@@ -81,5 +82,30 @@ export const scenes: Scene[] = [
     login: 'admin',
     route: 'Search',
     steps: (page) => page.getByPlaceholder('Name, roll').fill('a'),
+  },
+  {
+    name: 'tab-what-to-do',
+    ...courseTab,
+    steps: (page) => page.getByRole('tab', { name: 'What to do' }).click(),
+  },
+  { name: 'tab-admin', login: 'admin', tab: 'Dashboards' },
+  { name: 'scope-picker', login: 'admin', tab: 'Dashboards', steps: pressButtons(/^Show:/) },
+  {
+    name: 'long-course',
+    login: 'admin',
+    route: 'Dashboard',
+    params: { scope: { kind: 'course', courseId: SEED_IDS.longNamedCourse } },
+  },
+  {
+    name: 'long-profile',
+    login: 'admin',
+    route: 'StudentProfile',
+    params: { studentId: SEED_IDS.longNamedStudent },
+  },
+  {
+    name: 'long-student-course',
+    login: 'admin',
+    route: 'StudentCourse',
+    params: { studentId: SEED_IDS.longNamedStudent, courseId: SEED_IDS.longNamedCourse },
   },
 ];

@@ -1,4 +1,5 @@
 import { SEED_IDS } from '../../seed/ids';
+import { buildStateScenes } from '../buildStateScenes';
 import type { Scene } from '../scene';
 
 const lateStudent = {
@@ -27,5 +28,6 @@ export const scenes: Scene[] = [
     ...lateStudent,
     steps: (page) => page.getByRole('button', { name: 'Override the rules' }).click(),
   },
-  { name: 'home', login: 'struggling', tab: 'Home' },
+  { name: 'list-empty', login: 'newadmin', route: 'EligibilityList' },
+  ...buildStateScenes({ name: 'list', login: 'admin', route: 'EligibilityList' }),
 ];

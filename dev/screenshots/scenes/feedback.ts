@@ -1,4 +1,5 @@
 import { SEED_IDS } from '../../seed/ids';
+import { buildStateScenes } from '../buildStateScenes';
 import type { Scene } from '../scene';
 
 const courseParams = { courseId: SEED_IDS.course };
@@ -52,4 +53,6 @@ export const scenes: Scene[] = [
     params: { ...courseParams, studentId: SEED_IDS.student },
   },
   { name: 'student-skills', login: 'parent', route: 'StudentSkills' },
+  { name: 'programme-empty', login: 'newadmin', route: 'ProgrammeFeedback' },
+  ...buildStateScenes({ name: 'programme', login: 'admin', route: 'ProgrammeFeedback' }),
 ];

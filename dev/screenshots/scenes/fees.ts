@@ -1,9 +1,10 @@
 import { feePaymentCollection } from '@sopan/domain/fees/types';
 import { membershipCollection } from '@sopan/domain/people/types';
 import { getCollection, getReference } from '@sopan/functions/database';
-import type { Page } from 'playwright-core';
 
 import { SEED_IDS } from '../../seed/ids';
+import { buildStateScenes } from '../buildStateScenes';
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
 function findReceipt(studentId: string): Scene['params'] {
@@ -11,12 +12,6 @@ function findReceipt(studentId: string): Scene['params'] {
     const payments = getCollection(feePaymentCollection.getPath(SEED_IDS.institution));
     const { docs } = await payments.where('studentId', '==', studentId).limit(1).get();
     return { paymentId: docs[0]?.id };
-  };
-}
-
-function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
   };
 }
 
@@ -120,6 +115,6 @@ export const scenes: Scene[] = [
     route: 'StudentFees',
     params: { studentId: SEED_IDS.sibling },
   },
-  { name: 'home-admin', login: 'admin', tab: 'Home' },
-  { name: 'home-student', login: 'student', tab: 'Home' },
+  ...buildStateScenes({ name: 'office', login: 'admin', route: 'FeeOffice' }),
+  { name: 'long-name', ...studentFees, params: { studentId: SEED_IDS.longNamedStudent } },
 ];

@@ -2,6 +2,7 @@ import { leaveRequestCollection, type LeaveStatus } from '@sopan/domain/leave/ty
 import { getCollection } from '@sopan/functions/database';
 
 import { SEED_IDS } from '../../seed/ids';
+import { buildStateScenes } from '../buildStateScenes';
 import type { Scene } from '../scene';
 
 function createParamsFinder(applicantId: string, status: LeaveStatus): Scene['params'] {
@@ -33,4 +34,5 @@ export const scenes: Scene[] = [
   },
   { name: 'approved', login: 'student', route: 'LeaveDetail', params: approvedParams },
   { name: 'approved-parent', login: 'parent', route: 'LeaveDetail', params: approvedParams },
+  ...buildStateScenes({ name: 'requests', login: 'student', route: 'LeaveRequests' }),
 ];

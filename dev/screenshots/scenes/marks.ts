@@ -111,4 +111,5 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'sync-issues', ...GRID, state: 'offline', steps: createSyncIssues },
+  { name: 'grid-error', ...GRID, login: 'admin', state: 'error' },
 ];

@@ -2,6 +2,7 @@ import { noticeCollection } from '@sopan/domain/notices/types';
 import { getCollection } from '@sopan/functions/database';
 
 import { SEED_IDS } from '../../seed/ids';
+import { buildStateScenes } from '../buildStateScenes';
 import type { Scene } from '../scene';
 
 async function findCourseNotice(): Promise<{ noticeId?: string }> {
@@ -22,4 +23,6 @@ export const scenes: Scene[] = [
     route: 'NoticeForm',
     steps: (page) => page.getByText('A role').click(),
   },
+  { name: 'list-empty', login: 'newadmin', route: 'Notices' },
+  ...buildStateScenes({ name: 'received', login: 'parent', route: 'Notices' }),
 ];

@@ -3,6 +3,7 @@ import { getCollection } from '@sopan/functions/database';
 import type { Page } from 'playwright-core';
 
 import { SEED_IDS } from '../../seed/ids';
+import { buildStateScenes } from '../buildStateScenes';
 import type { Scene } from '../scene';
 
 const login = 'admin';
@@ -40,7 +41,7 @@ export const scenes: Scene[] = [
   { name: 'directory', login, route: 'People' },
   { name: 'directory-faculty', login, route: 'People', params: { role: 'faculty' } },
   { name: 'directory-empty', login: 'newadmin', route: 'People' },
-  { name: 'directory-offline', login, route: 'People', state: 'offline' },
+  ...buildStateScenes({ name: 'directory', login, route: 'People' }),
   { name: 'student', login, route: 'PersonDetail', params: { membershipId: SEED_IDS.student } },
   {
     name: 'not-delivered',

@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { Page } from 'playwright-core';
 
 import { SEED_IDS } from '../../seed/ids';
+import { buildStateScenes } from '../buildStateScenes';
 import type { Scene } from '../scene';
 
 const courseId = SEED_IDS.course;
@@ -53,6 +54,8 @@ function buildAssessmentScene(name: string, route: string, steps?: Scene['steps'
 
 export const scenes: Scene[] = [
   { name: 'courses', login: 'faculty', tab: 'Courses' },
+  { name: 'courses-empty', login: 'faculty-12', tab: 'Courses' },
+  ...buildStateScenes({ name: 'courses', login: 'student', tab: 'Courses' }),
   { name: 'courses-student', login: 'struggling', tab: 'Courses' },
   buildCourseScene('outcomes', 'outcomes'),
   buildCourseScene('outcome-in-use', 'outcomes', async (page) => {

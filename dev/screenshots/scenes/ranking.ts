@@ -1,6 +1,7 @@
 import { toCalendarDate } from '@sopan/domain/dates';
 import { getDefaultReportingYear } from '@sopan/domain/ranking/figures';
 
+import { buildStateScenes } from '../buildStateScenes';
 import type { Scene } from '../scene';
 
 const reportingYear = getDefaultReportingYear(toCalendarDate(new Date()));
@@ -27,4 +28,5 @@ export const scenes: Scene[] = [
     steps: (page) => page.getByRole('button', { name: /Anjali Deshpande/ }).click(),
   },
   { name: 'faculty-import', login: 'admin', route: 'FacultyImport' },
+  ...buildStateScenes({ name: 'overview', login: 'admin', route: 'YearlyFigures' }),
 ];

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { SEED_IDS } from '../../seed/ids';
+import { buildStateScenes } from '../buildStateScenes';
 import type { Scene } from '../scene';
 
 const COURSE_FILE = [
@@ -119,5 +120,6 @@ export const scenes: Scene[] = [
   { name: 'checklist', login: 'newadmin' },
   { name: 'empty-college', login: 'newadmin', tab: 'College' },
   { name: 'empty-programmes', login: 'newadmin', route: 'Programmes' },
+  ...buildStateScenes({ name: 'courses', login: 'admin', route: 'CourseList' }),
   ...adminScenes.map((scene) => ({ ...scene, login: 'admin' })),
 ];
