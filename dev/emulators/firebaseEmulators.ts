@@ -1,3 +1,4 @@
+import type { ChildProcess } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -93,6 +94,21 @@ function createTemporaryDirectory(): string {
   return directory;
 }
 
+/**
+ * The CLI's own shutdown waits for every queued trigger, and when forced it leaves Firestore
+ * running. The data is discarded anyway, so the CLI's process group and Firestore are killed.
+ */
+async function registerEmulatorKill(cli: ChildProcess): Promise<void> {
+  const response = await fetch(`http://${LOOPBACK_HOST}:${PORTS.hub}/emulators`);
+  const { firestore } = (await response.json()) as { firestore: { pid: number } };
+  registerCleanup(async () => {
+    if (cli.pid === undefined || cli.exitCode !== null) return;
+    process.kill(firestore.pid, 'SIGKILL');
+    process.kill(-cli.pid, 'SIGKILL');
+    await waitForExitCode(cli);
+  });
+}
+
 /** Resolves when the emulators are ready. `exitCode` resolves if they stop by themselves. */
 export async function startFirebaseEmulators(
   options: FirebaseEmulatorOptions,
@@ -139,5 +155,6 @@ export async function startFirebaseEmulators(
     void exitCode.then(fail);
   });
   rmSync(RELOAD_MARKER_PATH, { force: true });
+  await registerEmulatorKill(child);
   return { exitCode };
 }

@@ -13,7 +13,7 @@ export interface ProcessOptions extends Omit<SpawnOptions, 'env'> {
 
 async function stopProcess(child: ChildProcess): Promise<void> {
   if (child.pid === undefined || child.exitCode !== null || child.signalCode !== null) return;
-  // The Firebase CLI drains its queue on the first SIGINT and kills its children on the second.
+  // The Firebase CLI shuts down cleanly on the first SIGINT, and exits at once on the second.
   const timer = setInterval(() => child.kill('SIGINT'), STOP_TIMEOUT_MS);
   child.kill('SIGINT');
   await once(child, 'exit');
