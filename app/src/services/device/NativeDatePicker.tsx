@@ -20,19 +20,20 @@ function getLimits({ minimumDate, maximumDate }: DatePickerProps): {
 }
 
 /** The dialog reopens whenever its props change, so it keeps the first ones. */
-function AndroidDatePicker(props: DatePickerProps): ReactElement {
+export function AndroidDatePicker(props: DatePickerProps): ReactElement {
   const [dialog] = useState(() => (
     <DateTimePicker
       {...getLimits(props)}
       value={parseISO(props.value)}
       onValueChange={(_, date) => props.onSelect(toCalendarDate(date))}
       onDismiss={props.onDismiss}
+      onError={props.onDismiss}
     />
   ));
   return dialog;
 }
 
-function IosDatePicker(props: DatePickerProps): ReactElement {
+export function IosDatePicker(props: DatePickerProps): ReactElement {
   const [date, setDate] = useState(() => parseISO(props.value));
   const { primary } = useColors();
   const scheme = useScheme();

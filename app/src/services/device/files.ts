@@ -4,22 +4,25 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FilePickResult, FileService } from '../deviceServices';
 
 const MAX_LOGO_SIZE_PX = 512;
 
 async function pickSpreadsheet(): Promise<FilePickResult> {
+  // Android would copy a file of any size on the main thread, so its content URI is read directly.
+  const isCopied = Platform.OS === 'ios';
   // Android's apps disagree on the type of a CSV file, so a type filter would hide some of them.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: isCopied });
   const asset = assets?.[0];
   if (!asset) return { status: 'cancelled' };
-  const cachedCopy = new File(asset.uri);
+  const file = new File(asset.uri);
   try {
-    if (cachedCopy.size > MAX_FILE_SIZE_BYTES) return { status: 'tooLarge' };
-    return { status: 'picked', file: { fileName: asset.name, base64: await cachedCopy.base64() } };
+    if (file.size > MAX_FILE_SIZE_BYTES) return { status: 'tooLarge' };
+    return { status: 'picked', file: { fileName: asset.name, base64: await file.base64() } };
   } finally {
-    cachedCopy.delete();
+    if (isCopied) file.delete();
   }
 }
 

@@ -1,8 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
+import { Platform } from 'react-native';
 
 import type { DeviceServices, HapticKind } from '../deviceServices';
 import type { FirebaseClient } from '../firebaseClient';
@@ -12,7 +19,11 @@ import { createNetworkStatus } from './network';
 import { createPushService } from './push';
 
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
-  selection: selectionAsync,
+  // On Android, `selectionAsync` runs the vibrator whatever the touch feedback setting says.
+  selection: () =>
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(AndroidHaptics.Keyboard_Tap)
+      : selectionAsync(),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };

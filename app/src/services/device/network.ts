@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkStatus } from '../deviceServices';
 
@@ -12,6 +13,10 @@ export function createNetworkStatus(): NetworkStatus {
     if (isConnected === null || isConnected === isOnline) return;
     isOnline = isConnected;
     listeners.forEach((listener) => listener(isConnected));
+  });
+  // A change of network while the app is suspended may send no event.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
 
   return {

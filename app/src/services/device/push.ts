@@ -11,10 +11,17 @@ function toPermission(status: Notifications.NotificationPermissionsStatus): Push
   return status.canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** APNs delivers a message's own keys in the trigger's payload, and FCM in the content's data. */
 function getPushData({ notification }: Notifications.NotificationResponse): PushData {
-  const { content, trigger } = notification.request;
-  return { ...(trigger && 'payload' in trigger ? trigger.payload : {}), ...content.data };
+  return notification.request.content.data ?? {};
+}
+
+/** Android 13 needs a channel before the permission prompt and before the token. */
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: 'College updates',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
 }
 
 export function createPushService(): PushService {
@@ -29,15 +36,13 @@ export function createPushService(): PushService {
 
   return {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
-    requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+    requestPermission: async () => {
+      await createAndroidChannel();
+      return toPermission(await Notifications.requestPermissionsAsync());
+    },
     openSettings: () => Linking.openSettings(),
     getDeviceToken: async () => {
-      if (Platform.OS === 'android') {
-        await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-          name: 'College updates',
-          importance: Notifications.AndroidImportance.DEFAULT,
-        });
-      }
+      await createAndroidChannel();
       const { type, data } = await Notifications.getDevicePushTokenAsync();
       return { platform: type === 'ios' ? 'ios' : 'android', token: data };
     },
