@@ -1,14 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Easing, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -16,7 +7,9 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { PaletteProvider, useColors } from '../theme/ThemeProvider';
 import { radii, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
+import { InputScrollView, ReportFocusContext } from './InputScrollView';
 import { LayoutContext } from './layoutContext';
+import { ModalLayer } from './ModalLayer';
 import { OverlayHost } from './OverlayProvider';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -70,7 +63,6 @@ function SheetContent({
     >
       <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
       <Animated.View
-        onAccessibilityEscape={onClose}
         style={[
           styles.sheet,
           !isScrollable && styles.fill,
@@ -88,9 +80,7 @@ function SheetContent({
           <IconButton icon="close" tone="neutral" label="Close" onPress={onClose} />
         </Row>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
+          <InputScrollView contentContainerStyle={styles.body}>{children}</InputScrollView>
         ) : (
           <View style={[styles.body, styles.fill]}>{children}</View>
         )}
@@ -101,16 +91,18 @@ function SheetContent({
   );
 }
 
-/** Open for as long as it is mounted. To open one sheet over another, render it inside. */
+/** Open for as long as it is mounted. The sheet that opened last is on top. */
 export function BottomSheet(props: BottomSheetProps): ReactElement {
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
+    <ModalLayer onRequestClose={props.onClose}>
       <PaletteProvider palette="surface">
         <LayoutContext value="default">
-          <SheetContent {...props} />
+          <ReportFocusContext value={null}>
+            <SheetContent {...props} />
+          </ReportFocusContext>
         </LayoutContext>
       </PaletteProvider>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,10 +1,11 @@
 import { Box } from '@gluestack-ui/themed';
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
 import { Button } from './Button';
+import { ModalLayer } from './ModalLayer';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -28,12 +29,7 @@ export function ConfirmDialog({
 }: ConfirmOptions & { onAnswer: (isConfirmed: boolean) => void }): ReactElement {
   const colors = useColors();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => onAnswer(false)}
-    >
+    <ModalLayer onRequestClose={() => onAnswer(false)}>
       <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <Box
           role="alertdialog"
@@ -58,7 +54,7 @@ export function ConfirmDialog({
           </Stack>
         </Box>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

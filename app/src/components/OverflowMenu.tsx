@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { BottomSheet } from './BottomSheet';
 import type { IconName } from './Icon';
@@ -28,12 +28,6 @@ export function OverflowMenu({
   items,
 }: OverflowMenuProps): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
-  const [choice, setChoice] = useState<{ item: MenuItem } | null>(null);
-  // An effect, so that the menu has closed before the item presents a sheet or a system picker.
-  useEffect(() => {
-    choice?.item.onPress();
-  }, [choice]);
-
   const visibleItems = compact(items);
   if (visibleItems.length === 0) return null;
   return (
@@ -51,7 +45,7 @@ export function OverflowMenu({
               hasChevron={false}
               onPress={() => {
                 setIsOpen(false);
-                setChoice({ item });
+                item.onPress();
               }}
             />
           ))}

@@ -95,7 +95,7 @@ function useOverlayActions(): OverlayActions {
   return useRequiredContext(OverlayActionsContext, 'OverlayActionsContext');
 }
 
-/** Shows the overlays inside the top sheet: iOS cannot present a modal beside an open one. */
+/** Shows the overlays inside the top sheet, which would otherwise cover them. */
 export function OverlayHost(): ReactElement | null {
   const hostId = useId();
   const { addHost } = useOverlayActions();

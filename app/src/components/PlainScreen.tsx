@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
+import { InputScrollView } from './InputScrollView';
 
 /** A screen without a header, for what comes before the tabs. */
 export function PlainScreen({ children }: { children?: ReactNode }): ReactElement {
@@ -14,12 +15,11 @@ export function PlainScreen({ children }: { children?: ReactNode }): ReactElemen
       behavior="padding"
       style={{ flex: 1, paddingTop: top, backgroundColor: surface }}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <InputScrollView
         contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xl }]}
       >
         {children}
-      </ScrollView>
+      </InputScrollView>
     </KeyboardAvoidingView>
   );
 }

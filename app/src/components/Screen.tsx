@@ -1,10 +1,17 @@
 import { createContext, type ReactElement, type ReactNode, type Ref, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  type ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useColors } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
+import { InputScrollView } from './InputScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps, useIsTabScreen } from './ScreenHeader';
 
@@ -30,14 +37,13 @@ export function ScrollBody({ children, onRefresh, scrollRef }: ScrollBodyProps):
   const refreshControl = useRefreshControl(onRefresh);
   const padding = useContentPadding();
   return (
-    <ScrollView
+    <InputScrollView
       ref={scrollRef}
       refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[padding, styles.content]}
     >
       {children}
-    </ScrollView>
+    </InputScrollView>
   );
 }
 

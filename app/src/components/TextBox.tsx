@@ -1,22 +1,24 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, use, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useColors, useScheme } from '../theme/ThemeProvider';
 import { fontFamilies, radii, spacing } from '../theme/tokens';
+import { ReportFocusContext } from './InputScrollView';
 import { MAX_FONT_SCALE } from './Text';
 
 interface InputFrameProps {
+  ref?: Ref<View>;
   isInvalid?: boolean;
   isFocused?: boolean;
   children: ReactNode;
 }
 
-export function InputFrame({ isInvalid, isFocused, children }: InputFrameProps): ReactElement {
+export function InputFrame({ ref, isInvalid, isFocused, children }: InputFrameProps): ReactElement {
   const colors = useColors();
   const validColor = isFocused ? colors.primary.text : colors.border;
   const borderColor = isInvalid ? colors.danger.fill : validColor;
   return (
-    <View style={[styles.frame, { backgroundColor: colors.background, borderColor }]}>
+    <View ref={ref} style={[styles.frame, { backgroundColor: colors.background, borderColor }]}>
       {children}
     </View>
   );
@@ -41,8 +43,10 @@ export function TextBox({
   const colors = useColors();
   const scheme = useScheme();
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef<View>(null);
+  const reportFocus = use(ReportFocusContext);
   return (
-    <InputFrame isInvalid={isInvalid} isFocused={isFocused}>
+    <InputFrame ref={frameRef} isInvalid={isInvalid} isFocused={isFocused}>
       {leading}
       <TextInput
         placeholderTextColor={colors.textSecondary}
@@ -52,10 +56,12 @@ export function TextBox({
         style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
         onFocus={(event) => {
           setIsFocused(true);
+          reportFocus?.(frameRef.current);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
+          reportFocus?.(null);
           onBlur?.(event);
         }}
         {...inputProps}

@@ -1,13 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as yup from 'yup';
 
+import { renderWithProviders } from '../../../../tests/support/renderWithProviders';
 import { useExecuteCommand } from '../../hooks/useCommand';
-import { ReadStoreProvider } from '../../hooks/useReadStore';
-import { type AppServices, ServicesContext } from '../../hooks/useServices';
-import { type Session, SessionContext } from '../../hooks/useSession';
 import type { Failure } from '../../services/callables';
 import { sendCommand } from '../../services/commands';
-import { OverlayProvider } from '../OverlayProvider';
 import { FormSheet } from './FormSheet';
 import { AmountField } from './NumberField';
 import { useSubmitForm } from './useSubmitForm';
@@ -32,24 +29,7 @@ function AmountSheet() {
 
 function renderSheet(failure: Failure = TIMEOUT) {
   jest.mocked(sendCommand).mockReset().mockResolvedValue({ isOk: false, failure });
-  let uuidCount = 0;
-  const services = {
-    firebase: {},
-    network: { isOnline: () => true, subscribe: () => () => undefined },
-    playHaptic: () => undefined,
-    createUuid: () => `request${(uuidCount += 1)}`,
-  } as unknown as AppServices;
-  render(
-    <ServicesContext value={services}>
-      <SessionContext value={{ institutionId: 'college', role: 'admin' } as Session}>
-        <ReadStoreProvider scope="test">
-          <OverlayProvider>
-            <AmountSheet />
-          </OverlayProvider>
-        </ReadStoreProvider>
-      </SessionContext>
-    </ServicesContext>,
-  );
+  renderWithProviders(<AmountSheet />);
 }
 
 async function submitAmount(text: string, expectedMessage: string | RegExp) {

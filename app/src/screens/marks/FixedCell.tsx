@@ -5,6 +5,12 @@ import { Touchable } from '../../components/Touchable';
 import { useColors } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 
+/**
+ * A press is cancelled when the finger moves outside the measured frame, which can lag behind a
+ * transform that the UI thread drives (react-native#44768). This exceeds the width of any grid.
+ */
+const PRESS_RETENTION_OFFSET = { left: 100_000, right: 100_000 };
+
 interface FixedCellProps {
   width: number;
   scrollX: Animated.Value;
@@ -25,7 +31,12 @@ export function FixedCell(props: FixedCellProps): ReactElement {
         { width, backgroundColor, borderColor, transform: [{ translateX: scrollX }] },
       ]}
     >
-      <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.content}>
+      <Touchable
+        aria-label={accessibilityLabel}
+        onPress={onPress}
+        pressRetentionOffset={PRESS_RETENTION_OFFSET}
+        style={styles.content}
+      >
         {children}
       </Touchable>
     </Animated.View>

@@ -20,14 +20,15 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { useColors } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { FixedCell } from './FixedCell';
 import { ItemHeading } from './ItemHeading';
 import { type GridRow, MarksRow } from './MarksRow';
+import { useColumnWindow } from './useColumnWindow';
 import { useGridLayout } from './useGridLayout';
 import type { ScoredStudent } from './useMarksRows';
-import { useScrollIntoView } from './useScrollIntoView';
 
 const FIXED_POSITION = { disabled: true };
 
@@ -61,6 +62,7 @@ export function MarksGrid(props: MarksGridProps): ReactElement {
   const { items } = assessment;
   const colors = useColors();
   const layout = useGridLayout(items);
+  const [columnWindow, moveColumnWindow] = useColumnWindow(layout);
   const bottomInset = useBottomInset();
   const animated = !useReducedMotion();
   const scrollerRef = useRef<ScrollView>(null);
@@ -90,17 +92,19 @@ export function MarksGrid(props: MarksGridProps): ReactElement {
     () =>
       Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
         useNativeDriver: true,
-        listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-          reportOffsetX(nativeEvent.contentOffset.x),
+        listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+          reportOffsetX(nativeEvent.contentOffset.x);
+          moveColumnWindow(nativeEvent.contentOffset.x);
+        },
       }),
-    [scrollX, reportOffsetX],
+    [scrollX, reportOffsetX, moveColumnWindow],
   );
 
   const renderRow = useCallback(
     ({ item: row }: { item: GridRow }) => (
-      <MarksRow {...{ row, items, layout, scrollX, onSelect, onOpenStudent }} />
+      <MarksRow {...{ row, items, columnWindow, layout, scrollX, onSelect, onOpenStudent }} />
     ),
-    [items, layout, scrollX, onSelect, onOpenStudent],
+    [items, columnWindow, layout, scrollX, onSelect, onOpenStudent],
   );
   const isViewChanged =
     Boolean(view.group) || view.showsOnlyIncomplete || view.order !== 'rollNumber';

@@ -10,6 +10,7 @@ import { useColors } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { FixedCell } from './FixedCell';
 import { getCellContent, MarkCell } from './MarkCell';
+import type { ColumnWindow } from './useColumnWindow';
 import type { GridLayout } from './useGridLayout';
 import type { ScoredStudent } from './useMarksRows';
 
@@ -19,6 +20,7 @@ export type GridRow = ScoredStudent & { selection?: Selection };
 export interface MarksRowProps {
   row: GridRow;
   items: AssessmentItem[];
+  columnWindow: ColumnWindow;
   layout: GridLayout;
   scrollX: Animated.Value;
   onSelect?: (position: CellPosition) => void;
@@ -31,7 +33,7 @@ export function formatTotal({ status, earnedMarks }: AssessmentScore): string {
 }
 
 export function MarksRow(props: MarksRowProps): ReactElement {
-  const { row, items, layout, scrollX, onSelect, onOpenStudent } = props;
+  const { row, items, columnWindow, layout, scrollX, onSelect, onOpenStudent } = props;
   const { enrolment, score, selection = null } = row;
   const colors = useColors();
   const backgroundColor = selection ? colors.primary.tint : colors.surface;
@@ -66,7 +68,8 @@ export function MarksRow(props: MarksRowProps): ReactElement {
           </Text>
         </View>
       </FixedCell>
-      {items.map((item) => (
+      <View style={{ width: columnWindow.startIndex * layout.cellWidth }} />
+      {items.slice(columnWindow.startIndex, columnWindow.endIndex).map((item) => (
         <MarkCell
           key={item.id}
           {...getCellContent(row, item, selection)}

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { useColors } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
 import { ItemHeading } from './ItemHeading';
@@ -16,7 +17,6 @@ import { getCellContent, MarkCell } from './MarkCell';
 import type { MarksContentProps } from './MarksGrid';
 import { formatTotal } from './MarksRow';
 import { useGridLayout } from './useGridLayout';
-import { useScrollIntoView } from './useScrollIntoView';
 
 const TILE_GAP = 6;
 const TILE_PADDING = spacing.xs;
