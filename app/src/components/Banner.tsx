@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/ThemeProvider';
 import { radii, spacing } from '../theme/tokens';
@@ -36,6 +37,7 @@ export function Banner({
   isFullWidth,
 }: BannerProps): ReactElement {
   const backgroundColor = useColors()[tone].tint;
+  useAnnouncement(tone === 'danger' ? message : null);
   return (
     <Row
       aria-live="polite"

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <Row gap={6} align="flex-start" aria-live="polite">
       <Icon name="alert-circle" size={17} tone="danger" />

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useColors } from '../../theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/tokens';
@@ -107,6 +108,7 @@ interface KeypadProps {
 
 export function Keypad(props: KeypadProps): ReactElement {
   const { studentName, item, errorMessage, direction, onChangeDirection, onKey, onUndo } = props;
+  useAnnouncement(errorMessage ?? `${studentName}, ${item.label}`);
   const { surface, border } = useColors();
   const paddingBottom = Math.max(useBottomInset(), spacing.sm);
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
