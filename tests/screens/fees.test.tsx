@@ -148,7 +148,7 @@ describe('fees', () => {
     const app = await renderApp(college.admin);
     await app.navigate('Revenue');
 
-    await pressButton(/Computer Science · 0%/);
+    await pressButton('Computer Science');
     await screen.findByText('3 days late');
     await pressButton('Export the overdue list');
     await pressButton('Excel workbook');

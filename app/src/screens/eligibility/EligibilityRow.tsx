@@ -4,7 +4,6 @@ import type { Term } from '@sopan/domain/institution/types';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -48,9 +47,8 @@ export function EligibilityRow({
   return (
     <Card gap={8} onPress={() => navigation.navigate('StudentEligibility', { studentId, termId })}>
       <ListRow
-        leading={<Avatar name={name} />}
         title={name}
-        subtitle={compact([rollNumber, section]).join(' · ')}
+        subtitle={compact([rollNumber, section && `Section ${section}`]).join(' · ')}
         trailing={<EligibilityBadge decision={status} />}
       />
       <Stack gap={4}>

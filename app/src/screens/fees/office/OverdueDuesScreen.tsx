@@ -13,6 +13,7 @@ import { ListScreen } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { ProgrammeFilter } from '../../../components/ProgrammeFilter';
 import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { usePagedQuery, useQuery } from '../../../hooks/useRead';
 import { useSession } from '../../../hooks/useSession';
 import type { RouteProps } from '../../../navigation/types';
@@ -57,12 +58,12 @@ export function OverdueDuesScreen({ route, navigation }: RouteProps<'OverdueDues
         <ListRow
           leading={<Avatar name={due.studentName} />}
           title={due.studentName}
-          subtitle={`${due.rollNumber} · ${due.title}`}
-          value={formatRupees(getRemainingPaise(due))}
           hasChevron={false}
+          subtitle={`${due.rollNumber} · ${due.title}`}
           onPress={() => navigation.navigate('StudentFees', { studentId: due.studentId })}
         >
-          <Row>
+          <Row wraps>
+            <Text variant="rowTitle">{formatRupees(getRemainingPaise(due))}</Text>
             <Badge
               tone="danger"
               label={`${formatCount(countDaysBetween(due.dueDate, today), 'day')} late`}

@@ -108,10 +108,10 @@ export function PaymentClaimsScreen({ navigation }: RouteProps<'PaymentClaims'>)
             leading={<Avatar name={claim.studentName} />}
             title={claim.studentName}
             subtitle={claim.rollNumber}
-            trailing={<Text variant="section">{formatRupees(claim.amountPaise)}</Text>}
             onPress={() => navigation.navigate('StudentFees', { studentId: claim.studentId })}
           />
           <Divider />
+          <Text variant="figure">{formatRupees(claim.amountPaise)}</Text>
           <ClaimDetails claim={claim} />
           <Row>
             <Stack fills>

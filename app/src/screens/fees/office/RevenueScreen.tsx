@@ -11,10 +11,10 @@ import { type ReactElement, useState } from 'react';
 import { Dropdown } from '../../../components/DropdownPill';
 import { EmptyState } from '../../../components/EmptyState';
 import { ExportButton } from '../../../components/ExportButton';
+import { ListRow } from '../../../components/ListRow';
 import { Loaded, PendingState } from '../../../components/ReadStates';
+import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
-import { StatTile, TileRow } from '../../../components/StatTile';
-import { Text } from '../../../components/Text';
 import { combineResults } from '../../../hooks/readResult';
 import { useProgrammes } from '../../../hooks/useProgrammes';
 import { useQuery } from '../../../hooks/useRead';
@@ -45,20 +45,21 @@ function YearReport({ revenue }: { revenue: YearRevenue }): ReactElement {
   return (
     <>
       <CollectionHero revenue={revenue} />
-      <TileRow>
-        <StatTile title="Outstanding" subtitle="Overdue included">
-          <Text variant="figure">{formatCompactRupees(outstandingPaise)}</Text>
-        </StatTile>
-        <StatTile
-          title="Overdue"
+      <RowGroup>
+        <ListRow
+          icon="hourglass"
+          tone="warning"
+          title={`${formatCompactRupees(outstandingPaise)} outstanding`}
+          subtitle="Overdue included"
+        />
+        <ListRow
+          icon="alert-circle"
+          tone="danger"
+          title={`${formatCompactRupees(overduePaise)} overdue`}
           subtitle="See who is late"
           onPress={() => navigation.navigate('OverdueDues', { academicYear })}
-        >
-          <Text variant="figure" tone={overduePaise > 0 ? 'danger' : 'success'}>
-            {formatCompactRupees(overduePaise)}
-          </Text>
-        </StatTile>
-      </TileRow>
+        />
+      </RowGroup>
       <MonthlyCollectionCard revenue={revenue} />
       <RevenueBreakdown
         title="By programme"

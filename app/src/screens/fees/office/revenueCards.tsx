@@ -99,14 +99,13 @@ export function RevenueBreakdown({
       </Row>
       <RowGroup>
         {rows.map((row) => (
-          <ListRow
-            key={row.id}
-            title={`${row.name} · ${formatCollectionPct(row)}`}
-            onPress={onSelect && (() => onSelect(row))}
-          >
+          <ListRow key={row.id} title={row.name} onPress={onSelect && (() => onSelect(row))}>
             <ProgressBar valuePct={getCollectionPct(row)} tone="success" />
             <Row wraps justify="space-between">
-              <Amount label="Collected" amountPaise={row.collectedPaise} />
+              <Amount
+                label={`Collected ${formatCollectionPct(row)}`}
+                amountPaise={row.collectedPaise}
+              />
               <Amount label="Outstanding" amountPaise={row.outstandingPaise} />
               <Amount
                 label="Overdue"
