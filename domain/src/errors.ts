@@ -25,3 +25,22 @@ export class RefusalError extends Error {
     this.name = 'RefusalError';
   }
 }
+
+/** For input that is well formed but conflicts with what is stored. */
+export function createConflictError(
+  message: string,
+  userMessage: string,
+  fieldName?: string,
+): RefusalError {
+  return new RefusalError('failed-precondition', message, {
+    userMessage,
+    ...(fieldName && { fieldName }),
+  });
+}
+
+/** `noun` names the record for the user: "This course no longer exists." */
+export function createNotFoundError(noun: string, identifier: string): RefusalError {
+  return new RefusalError('not-found', `${noun} not found: ${identifier}`, {
+    userMessage: `This ${noun} no longer exists.`,
+  });
+}

@@ -1,3 +1,5 @@
+export const MAX_QUOTED_LENGTH = 60;
+
 /** "1 student", "3 students". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -20,4 +22,9 @@ export function compareNaturally(left: string, right: string): number {
   const rightKey = getNaturalSortKey(right);
   if (leftKey === rightKey) return 0;
   return leftKey < rightKey ? -1 : 1;
+}
+
+/** Quotes a user's text for a message, shortened so that a huge cell cannot fill the screen. */
+export function quoteText(text: string): string {
+  return `"${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}"`;
 }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { RefusalError } from '@sopan/domain/errors';
+import { createNotFoundError } from '@sopan/domain/errors';
 import type { CollectionPath, DocumentPath } from '@sopan/domain/paths';
 import {
   type CollectionReference,
@@ -56,13 +56,6 @@ export async function readDocument<Data>(
 ): Promise<Data | undefined> {
   const [data] = await readDocuments(reader, [path]);
   return data;
-}
-
-/** `noun` names the record for the user: "This course no longer exists." */
-export function createNotFoundError(noun: string, identifier: string): RefusalError {
-  return new RefusalError('not-found', `${noun} not found: ${identifier}`, {
-    userMessage: `This ${noun} no longer exists.`,
-  });
 }
 
 export async function requireDocument<Data>(

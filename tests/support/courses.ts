@@ -1,8 +1,13 @@
-import type { Assessment, AssessmentItem, CourseOutcome } from '@sopan/domain/courses/types';
+import type { Assessment } from '@sopan/domain/courses/types';
 import { addCalendarDays, getCalendarDate } from '@sopan/domain/dates';
 import type { Membership } from '@sopan/domain/people/types';
 import { getSessionCellId } from '@sopan/domain/records/sessions';
 import type { AttendanceValue, CellValue } from '@sopan/domain/records/types';
+import {
+  buildAssessment as buildFixedAssessment,
+  buildItem,
+  buildOutcome,
+} from '@sopan/domain/testing/courseBuilders';
 import { createId } from '@sopan/functions/database';
 import { mapValues, pick } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -15,7 +20,7 @@ import {
 } from '../../dev/fixtures/courses';
 import type { College } from './college';
 
-export { buildEnrolment, type CourseFixture };
+export { buildEnrolment, buildItem, buildOutcome, type CourseFixture };
 
 const TEST_TIME_ZONE = 'Asia/Kolkata';
 
@@ -23,31 +28,9 @@ function getPastDate(dayCount: number): string {
   return addCalendarDays(getCalendarDate(Date.now(), TEST_TIME_ZONE), -dayCount);
 }
 
-/** `buildOutcome('co1')` has the code CO1 and maps to `po1` with strength 3. */
-export function buildOutcome(id: string, fields: Partial<CourseOutcome> = {}): CourseOutcome {
-  const code = id.toUpperCase();
-  return { id, code, statement: `Statement of ${code}`, strengthByPoId: { po1: 3 }, ...fields };
-}
-
-/** `buildItem('q1')` is labelled Q1 and is worth 10 marks on `co1` at Bloom level 3. */
-export function buildItem(id: string, fields: Partial<AssessmentItem> = {}): AssessmentItem {
-  return { id, label: id.toUpperCase(), maxMarks: 10, coIds: ['co1'], bloomLevel: 3, ...fields };
-}
-
 /** By default "Midterm", held a week ago, with the items `q1` and `q2`. */
 export function buildAssessment(fields: Partial<Assessment> = {}): Assessment {
-  return {
-    id: createId(),
-    name: 'Midterm',
-    kind: 'midterm',
-    date: getPastDate(7),
-    weightPct: 30,
-    groupId: null,
-    isLocked: false,
-    items: [buildItem('q1'), buildItem('q2')],
-    choiceGroups: [],
-    ...fields,
-  };
+  return buildFixedAssessment({ id: createId(), date: getPastDate(7), ...fields });
 }
 
 /** By default taught by `college.faculty` to all students, with `co1` and the assessment `midterm`. */

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getEnrolledStudents } from '@sopan/domain/courses/roster';
 import type { Course, CoursePlan, CourseRoster, Enrolment } from '@sopan/domain/courses/types';
-import { getTermSettings, isCourseOpen } from '@sopan/domain/institution/terms';
+import { isCourseOpen } from '@sopan/domain/institution/terms';
 import { buildLocalRecord, type LocalRecord } from '@sopan/domain/records/cells';
 import { getRecordKey } from '@sopan/domain/records/queueTypes';
 import { compareNaturally } from '@sopan/domain/text';
@@ -62,12 +62,6 @@ export function useReadOnlyReason(course: Course): 'notFaculty' | 'termClosed' |
   if (!course.facultyIds.includes(membershipId)) return 'notFaculty';
   const term = terms.find(({ id }) => id === course.termId);
   return term && isCourseOpen(term, course.id) ? null : 'termClosed';
-}
-
-export function useMinAttendancePct(termId: string | undefined): number {
-  const { institution, terms } = useSession();
-  const term = terms.find(({ id }) => id === termId);
-  return (term ? getTermSettings(institution, term) : institution.settings).minAttendancePct;
 }
 
 // Memoized by argument identity, so that an edit changes the object of one student only.

@@ -1,5 +1,5 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { rootReducer, type RootState } from './rootReducer';
 
@@ -9,6 +9,5 @@ export function createAppStore(): AppStore {
   return configureStore({ reducer: rootReducer });
 }
 
-export const useAppStore = useStore.withTypes<AppStore>();
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
 export const useAppSelector = useSelector.withTypes<RootState>();

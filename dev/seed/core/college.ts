@@ -1,4 +1,5 @@
 import { addCalendarDays, type CalendarDate, getCalendarDate } from '@sopan/domain/dates';
+import { getAcademicYear } from '@sopan/domain/fees/academicYears';
 import { buildNbaOutcomes } from '@sopan/domain/institution/nbaOutcomes';
 import {
   DEFAULT_PO_TARGET,
@@ -34,11 +35,6 @@ const TERM_LENGTH_DAYS = 120;
 const ELAPSED_TERM_DAYS = 78;
 const STUDENTS_PER_LAB_BATCH = 30;
 const RECOMPUTE_TIMEOUT_MS = 120_000;
-
-/** An academic year starts in June. */
-function getAcademicYear(date: CalendarDate): number {
-  return Number(date.slice(0, 4)) - (date.slice(5, 7) < '06' ? 1 : 0);
-}
 
 function buildTerm(id: string, startDate: CalendarDate, status: Term['status']): Term {
   const year = getAcademicYear(startDate);

@@ -3,6 +3,7 @@ import { formatPercentage, roundTo } from '../numbers';
 import { AT_RISK_PCT } from '../prediction';
 import { summarizeStudentReport } from '../reports/studentSummary';
 import type { StudentCourseResult } from '../reports/types';
+import { formatAttainment } from '../scoring/attainment';
 import { getAttendancePct } from '../scoring/attendance';
 import { FUNDAMENTAL_BLOOM_LEVELS, getBloomTotal, getMarksPct } from '../scoring/marksTotals';
 import type { StudentMetric } from './subjects';
@@ -52,7 +53,7 @@ export function getStudentFigure(
 
 export function formatFigure({ unit, value, thresholdsPct }: ActionFigure): string {
   if (value === null) return '–';
-  return unit === 'percent' ? formatPercentage(value, thresholdsPct) : value.toFixed(2);
+  return unit === 'percent' ? formatPercentage(value, thresholdsPct) : formatAttainment(value);
 }
 
 /** The difference of the two figures as they are displayed; null when either has no value. */

@@ -9,11 +9,11 @@ import {
 import { formatMarks } from '../numbers';
 import { MAX_ITEM_MARKS } from '../planning/schemas';
 import type { MarkValue } from '../records/types';
+import { quoteText } from '../text';
 import { parseMarkCell } from './cellText';
 import { findRowCaption, hasSummaryCaption, isRollNumberHeading, isStudentRow } from './rowKinds';
 import type { MarkRow, SheetColumn, SheetLayout, ValidationError } from './types';
 
-const MAX_QUOTED_LENGTH = 24;
 const YES_PATTERN = /^(y|yes|true|1|✓|✔)$/i;
 const NO_PATTERN = /^(n|no|false|0)$/i;
 const PRESENT_PATTERN = /^(p|present)$/i;
@@ -39,10 +39,6 @@ export function getMarksColumns({ columns }: SheetLayout): SheetColumn[] {
 
 export function getRollNumberColumnIndex({ columns }: SheetLayout): number {
   return columns.find(({ role }) => role === 'rollNumber')?.columnIndex ?? 0;
-}
-
-function quoteText(text: string): string {
-  return `"${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}"`;
 }
 
 function readMark(

@@ -3,6 +3,7 @@ import { dropRightWhile, maxBy, sumBy } from 'es-toolkit';
 import { MAX_ITEMS_PER_ASSESSMENT, MAX_STUDENTS_PER_COURSE } from '../courses/types';
 import { RefusalError } from '../errors';
 import { isEmptyRow, MAX_HEADING_LENGTH } from '../files/columns';
+import { createFileError } from '../files/fileError';
 import type { Worksheet } from '../files/types';
 import { normalizeItemLabel } from '../planning/itemLabels';
 import { detectLayout } from './detectLayout';
@@ -21,10 +22,6 @@ const ITEM_LIMIT_TEXT = `An assessment can have at most ${MAX_ITEMS_PER_ASSESSME
 export const NO_ROLL_NUMBER_COLUMN_MESSAGE =
   'No roll number column was found. Head it Roll No, USN, Reg No or PRN.';
 
-function createSheetError(message: string, userMessage: string): RefusalError {
-  return new RefusalError('invalid-argument', message, { userMessage, fieldName: 'file' });
-}
-
 function trimWorksheet({ name, rows }: Worksheet): Worksheet {
   const trimmedRows = rows.map((row) =>
     dropRightWhile(row, (text) => text === '').map((text) => text.slice(0, MAX_HEADING_LENGTH)),
@@ -34,14 +31,14 @@ function trimWorksheet({ name, rows }: Worksheet): Worksheet {
 
 function findSizeError({ name, rows }: Worksheet): RefusalError | undefined {
   if (rows.length > MAX_ROW_COUNT) {
-    return createSheetError(
+    return createFileError(
       `rowCount=${rows.length} exceeds ${MAX_ROW_COUNT}`,
       `${name} has ${rows.length} rows. ${STUDENT_LIMIT_TEXT}`,
     );
   }
   const columnCount = Math.max(...rows.map((row) => row.length));
   if (columnCount <= MAX_COLUMN_COUNT) return undefined;
-  return createSheetError(
+  return createFileError(
     `columnCount=${columnCount} exceeds ${MAX_COLUMN_COUNT}`,
     `${name} has ${columnCount} columns. ${ITEM_LIMIT_TEXT}`,
   );
@@ -70,19 +67,19 @@ export function findLayoutProblem(
 /** The worksheets that have a roll number column, trimmed. Refuses a file that has none. */
 export function selectMarksWorksheets(worksheets: Worksheet[], hints: LayoutHints): Worksheet[] {
   const filledSheets = worksheets.map(trimWorksheet).filter(({ rows }) => rows.length > 0);
-  if (filledSheets.length === 0) throw createSheetError('file has no cells', 'This file is empty.');
+  if (filledSheets.length === 0) throw createFileError('file has no cells', 'This file is empty.');
   const sizeError = filledSheets.map(findSizeError).find(Boolean);
   const smallSheets = filledSheets.filter((sheet) => !findSizeError(sheet));
   const cellCount = sumBy(smallSheets, ({ rows }) => sumBy(rows, (row) => row.length));
   if (cellCount > MAX_WORKBOOK_CELL_COUNT) {
-    throw createSheetError(
+    throw createFileError(
       `cellCount=${cellCount} exceeds ${MAX_WORKBOOK_CELL_COUNT}`,
       'This workbook holds too much data. Copy the sheet you need into a new workbook.',
     );
   }
   const marksSheets = smallSheets.filter(({ rows }) => detectLayout(rows, hints) !== null);
   if (marksSheets.length > 0) return marksSheets;
-  throw sizeError ?? createSheetError('no roll number column', NO_ROLL_NUMBER_COLUMN_MESSAGE);
+  throw sizeError ?? createFileError('no roll number column', NO_ROLL_NUMBER_COLUMN_MESSAGE);
 }
 
 /**

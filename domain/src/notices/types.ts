@@ -3,8 +3,6 @@ import type { PersonReference, Role } from '../people/types';
 
 export const AUDIENCE_KINDS = ['institution', 'programme', 'role', 'course'] as const;
 
-export type AudienceKind = (typeof AUDIENCE_KINDS)[number];
-
 /** A programme or course audience is its students and their parents. */
 export type NoticeAudience =
   | { kind: 'institution' }

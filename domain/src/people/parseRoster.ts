@@ -12,6 +12,7 @@ import {
 import { createFileError } from '../files/fileError';
 import { isTruncatedRollNumber, TRUNCATED_ROLL_NUMBER_MESSAGE } from '../files/rollNumbers';
 import type { Worksheet } from '../files/types';
+import { MAX_QUOTED_LENGTH, quoteText } from '../text';
 import { ROLE_WORDS, ROSTER_HEADINGS, type RosterField } from './rosterColumns';
 import {
   MAX_ROSTER_ROW_COUNT,
@@ -30,7 +31,6 @@ import { type Role, ROLES } from './types';
 
 /** What people type, and what a failed look-up formula leaves, in a cell that has no value. */
 const BLANK_CELL_PATTERN = /^([-–—]+|#?n\/a|n\.?a\.?|nil|null)$/i;
-const MAX_QUOTED_LENGTH = 60;
 const IDENTIFYING_FIELDS = ['name', 'firstName', 'lastName', 'rollNumber', 'email'] as const;
 const PARENT_FIELDS = [
   ['parentName', 'parentEmail'],
@@ -52,10 +52,6 @@ interface DataRow {
 
 /** Its message is written for the admin who corrects the row. */
 class RowError extends Error {}
-
-function quoteText(text: string): string {
-  return `"${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}"`;
-}
 
 function validateCell<Value>(
   schema: { validateSync(text: string): Value },

@@ -5,11 +5,11 @@ import {
   type AssessmentGroup,
   MAX_ASSESSMENTS_PER_COURSE,
 } from '../courses/types';
+import { createConflictError } from '../errors';
 import { formatMarks, toHundredths } from '../numbers';
 import { formatCount } from '../text';
 import type { PlanContent } from './copyPlan';
 import {
-  createPlanError,
   isSameName,
   mergeEdit,
   type RecordEdit,
@@ -43,7 +43,7 @@ function assertTotalWeight(plan: PlanContent, editedId: string): void {
   const totalWeightPct = getTotalWeightPct(plan);
   if (totalWeightPct <= MAX_TOTAL_WEIGHT_PCT) return;
   const remainingPct = MAX_TOTAL_WEIGHT_PCT - getTotalWeightPct(plan, [editedId]);
-  throw createPlanError(
+  throw createConflictError(
     `totalWeightPct=${totalWeightPct} exceeds ${MAX_TOTAL_WEIGHT_PCT}`,
     `Weights can add up to ${MAX_TOTAL_WEIGHT_PCT}% at most. Only ${formatMarks(remainingPct)}% is left.`,
     'weightPct',
@@ -60,14 +60,14 @@ export function saveAssessment(
   if (
     plan.assessments.some((other) => other.id !== id && isSameName(other.name, assessment.name))
   ) {
-    throw createPlanError(
+    throw createConflictError(
       `name=${assessment.name} is not unique`,
       `This course already has ${assessment.name}.`,
       'name',
     );
   }
   if (assessment.groupId !== null && assessment.weightPct !== 0) {
-    throw createPlanError(
+    throw createConflictError(
       `assessmentId=${id} has groupId=${assessment.groupId} and weightPct=${assessment.weightPct}`,
       'This assessment shares the weight of its group. Change the weight there.',
       'weightPct',
@@ -75,7 +75,7 @@ export function saveAssessment(
   }
   const editedPlan = upsertAssessment(plan, assessment);
   if (editedPlan.assessments.length > MAX_ASSESSMENTS_PER_COURSE) {
-    throw createPlanError(
+    throw createConflictError(
       `assessmentCount exceeds ${MAX_ASSESSMENTS_PER_COURSE}`,
       `A course can have at most ${MAX_ASSESSMENTS_PER_COURSE} assessments.`,
     );
@@ -112,14 +112,14 @@ export function saveAssessmentGroup(
   const members = uniq(assessmentIds).map((assessmentId) => requireAssessment(plan, assessmentId));
   const foreignMember = members.find(({ groupId }) => groupId !== null && groupId !== id);
   if (foreignMember) {
-    throw createPlanError(
+    throw createConflictError(
       `assessmentId=${foreignMember.id} already has groupId=${foreignMember.groupId}`,
       `${foreignMember.name} is already in another group.`,
       'assessmentIds',
     );
   }
   if (group.bestCount > members.length) {
-    throw createPlanError(
+    throw createConflictError(
       `bestCount=${group.bestCount} exceeds memberCount=${members.length}`,
       `This group has only ${formatCount(members.length, 'assessment')}.`,
       'bestCount',

@@ -6,10 +6,10 @@ import {
   type ChoiceGroup,
   MAX_ITEMS_PER_ASSESSMENT,
 } from '../courses/types';
+import { createConflictError } from '../errors';
 import type { PlanContent } from './copyPlan';
 import { insertItems, normalizeItemLabel } from './itemLabels';
 import {
-  createPlanError,
   mergeEdit,
   type RecordEdit,
   requireRecord,
@@ -31,7 +31,7 @@ function validateItem(
 ): AssessmentItem {
   const labelKey = normalizeItemLabel(item.label);
   if (items.some(({ id, label }) => id !== item.id && normalizeItemLabel(label) === labelKey)) {
-    throw createPlanError(
+    throw createConflictError(
       `label=${item.label} is not unique`,
       `${name} already has ${item.label}.`,
       labelFieldName,
@@ -49,7 +49,7 @@ export function addItems(
   const assessment = requireUnlockedAssessment(plan, assessmentId);
   const itemCount = assessment.items.length + newItems.length;
   if (itemCount > MAX_ITEMS_PER_ASSESSMENT) {
-    throw createPlanError(
+    throw createConflictError(
       `itemCount=${itemCount} exceeds ${MAX_ITEMS_PER_ASSESSMENT}`,
       TOO_MANY_ITEMS_MESSAGE,
     );
@@ -101,7 +101,7 @@ export function saveChoiceGroup(
     ? mergeEdit(requireRecord(assessment.choiceGroups, id, 'choice'), fields, original)
     : { id, ...fields };
   if (group.bestCount >= group.questions.length) {
-    throw createPlanError(
+    throw createConflictError(
       `bestCount=${group.bestCount} is not below questionCount=${group.questions.length}`,
       `Students must answer fewer than all ${group.questions.length} questions for it to be a choice.`,
       'bestCount',
@@ -112,7 +112,7 @@ export function saveChoiceGroup(
   for (const itemId of getChoiceItemIds(group)) {
     const { label } = requireRecord(assessment.items, itemId, 'question');
     if (usedItemIds.has(itemId)) {
-      throw createPlanError(
+      throw createConflictError(
         `itemId=${itemId} is in more than one choice question`,
         `${label} is already part of a choice.`,
         'questions',

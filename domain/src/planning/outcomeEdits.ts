@@ -5,16 +5,10 @@ import {
   type MappingStrength,
   MAX_OUTCOMES_PER_COURSE,
 } from '../courses/types';
+import { createConflictError } from '../errors';
 import { compareNaturally, formatList } from '../text';
 import type { PlanContent } from './copyPlan';
-import {
-  createPlanError,
-  isSameName,
-  mergeEdit,
-  type RecordEdit,
-  requireRecord,
-  upsertRecord,
-} from './planEditing';
+import { isSameName, mergeEdit, type RecordEdit, requireRecord, upsertRecord } from './planEditing';
 import type { OutcomeFields } from './schemas';
 
 export interface MappingCell {
@@ -39,7 +33,7 @@ export function saveOutcome(
     ? mergeEdit(requireRecord(plan.outcomes, id, 'outcome'), fields, original)
     : { id, ...fields, strengthByPoId: {} };
   if (plan.outcomes.some((other) => other.id !== id && isSameName(other.code, outcome.code))) {
-    throw createPlanError(
+    throw createConflictError(
       `code=${outcome.code} is not unique`,
       `This course already has ${outcome.code}.`,
       'code',
@@ -47,7 +41,7 @@ export function saveOutcome(
   }
   const outcomes = upsertRecord(plan.outcomes, outcome);
   if (outcomes.length > MAX_OUTCOMES_PER_COURSE) {
-    throw createPlanError(
+    throw createConflictError(
       `outcomeCount exceeds ${MAX_OUTCOMES_PER_COURSE}`,
       `A course can have at most ${MAX_OUTCOMES_PER_COURSE} outcomes.`,
     );
@@ -72,7 +66,7 @@ export function describeOutcomeUsage(plan: PlanContent, outcome: CourseOutcome):
 
 export function deleteOutcome(plan: PlanContent, coId: string): PlanContent {
   const usage = describeOutcomeUsage(plan, requireRecord(plan.outcomes, coId, 'outcome'));
-  if (usage) throw createPlanError(`coId=${coId} is referenced by items`, usage);
+  if (usage) throw createConflictError(`coId=${coId} is referenced by items`, usage);
   return { ...plan, outcomes: plan.outcomes.filter(({ id }) => id !== coId) };
 }
 

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
 import type { Assessment } from '../courses/types';
-import { RefusalError } from '../errors';
+import { createNotFoundError, createConflictError } from '../errors';
 import type { PlanContent } from './copyPlan';
 
 /** The submitted fields of record `id`, and their values when the form opened (null when new). */
@@ -9,17 +9,6 @@ export interface RecordEdit<Fields> {
   id: string;
   fields: Fields;
   original: Fields | null;
-}
-
-export function createPlanError(
-  message: string,
-  userMessage: string,
-  fieldName?: string,
-): RefusalError {
-  return new RefusalError('failed-precondition', message, {
-    userMessage,
-    ...(fieldName && { fieldName }),
-  });
 }
 
 /** `noun` names the record for the user. */
@@ -30,9 +19,7 @@ export function requireRecord<Entry extends { id: string }>(
 ): Entry {
   const record = records.find((candidate) => candidate.id === id);
   if (record) return record;
-  throw new RefusalError('not-found', `${noun} not found: id=${id}`, {
-    userMessage: `This ${noun} no longer exists.`,
-  });
+  throw createNotFoundError(noun, `id=${id}`);
 }
 
 export function requireAssessment(plan: PlanContent, assessmentId: string): Assessment {
@@ -42,7 +29,7 @@ export function requireAssessment(plan: PlanContent, assessmentId: string): Asse
 export function requireUnlockedAssessment(plan: PlanContent, assessmentId: string): Assessment {
   const assessment = requireAssessment(plan, assessmentId);
   if (!assessment.isLocked) return assessment;
-  throw createPlanError(
+  throw createConflictError(
     `assessmentId=${assessmentId} is locked`,
     `${assessment.name} is locked. An admin can reopen it.`,
   );
@@ -76,7 +63,7 @@ export function mergeEdit<Fields extends object, Stored extends Fields>(
     const value = fields[fieldName];
     if (isEqual(value, original[fieldName]) || isEqual(value, stored[fieldName])) continue;
     if (!isEqual(stored[fieldName], original[fieldName])) {
-      throw createPlanError(
+      throw createConflictError(
         `fieldName=${fieldName} has a concurrent edit`,
         'Someone else changed this while you were editing. Close the form and open it again to see their change.',
         fieldName,

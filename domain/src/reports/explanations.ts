@@ -64,7 +64,7 @@ export function explainCoAttainment(
   return [
     { label: `${co.code}, internal`, calculation: describeAchievement(co.internal, settings) },
     { label: `${co.code}, end-term`, calculation: describeAchievement(co.endTerm, settings) },
-    { label: `${co.code}, blended`, calculation: `${blend} = ${co.attainment.toFixed(2)}` },
+    { label: `${co.code}, blended`, calculation: `${blend} = ${formatAttainment(co.attainment)}` },
   ];
 }
 

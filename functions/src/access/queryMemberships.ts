@@ -1,8 +1,8 @@
-import { RefusalError } from '@sopan/domain/errors';
+import { createNotFoundError, RefusalError } from '@sopan/domain/errors';
 import { type Membership, membershipCollection, type Role } from '@sopan/domain/people/types';
 import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
 
-import { createNotFoundError, getCollection, readDocument, type Reader } from '../database';
+import { getCollection, readDocument, type Reader } from '../database';
 
 export function getMemberships(institutionId: string): CollectionReference<Membership> {
   return getCollection(membershipCollection.getPath(institutionId));

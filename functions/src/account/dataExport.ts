@@ -4,11 +4,12 @@ import {
   getDataExportExpiry,
 } from '@sopan/domain/account/commands';
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
+import { createNotFoundError } from '@sopan/domain/errors';
 import type { FileLink } from '@sopan/domain/files/types';
 import { jobCollection, type JobReference } from '@sopan/domain/jobs/types';
 
 import type { CommandContext } from '../commands/types';
-import { createNotFoundError, requireDocument } from '../database';
+import { requireDocument } from '../database';
 import { createFileLink } from '../files/fileLinks';
 import { startJob } from '../jobs/defineJob';
 import { dataExportJob } from './dataExportJob';

@@ -5,10 +5,11 @@ import {
   evidencePackCollection,
   type PackContents,
 } from '@sopan/domain/accreditation/types';
+import { createNotFoundError } from '@sopan/domain/errors';
 import { compact, range } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { createNotFoundError, getReference, requireDocument } from '../database';
+import { getReference, requireDocument } from '../database';
 import { buildFileName, getContentType } from '../files/fileLinks';
 import type { JobContext, JobDefinition } from '../jobs/defineJob';
 import { readBranding } from '../pdf/logo';

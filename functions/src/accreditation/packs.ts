@@ -6,6 +6,7 @@ import {
   type PackScope,
 } from '@sopan/domain/accreditation/types';
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
+import { createNotFoundError, createConflictError } from '@sopan/domain/errors';
 import type { FileLink } from '@sopan/domain/files/types';
 import type { Programme } from '@sopan/domain/institution/types';
 import type { JobReference } from '@sopan/domain/jobs/types';
@@ -14,10 +15,9 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createAccessError } from '../commands/authorizeCaller';
 import type { CommandContext } from '../commands/types';
 import { requireStaffCourse } from '../courses/courseAccess';
-import { createNotFoundError, getReference, requireDocument } from '../database';
+import { getReference, requireDocument } from '../database';
 import { createFileLink } from '../files/fileLinks';
 import { requireProgramme, requireTerm } from '../institution/institutionDocuments';
-import { createConflictError } from '../institution/refusals';
 import { startJob } from '../jobs/defineJob';
 import { packJob } from './packJob';
 import { listScopedCourses, readCourseStatuses, type ScopedCourse } from './readCourses';

@@ -4,11 +4,11 @@ import {
   SURVEY_KIND_LABELS,
 } from '@sopan/domain/accreditation/types';
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
+import { createConflictError } from '@sopan/domain/errors';
 
 import type { CommandContext } from '../commands/types';
 import { createId, getCollection, getReference, requireDocument } from '../database';
 import { requireProgramme, requireTerm } from '../institution/institutionDocuments';
-import { createConflictError } from '../institution/refusals';
 
 async function assertRoomForSurvey(
   { transaction, institution }: CommandContext,

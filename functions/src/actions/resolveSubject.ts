@@ -6,11 +6,12 @@ import {
   coursePlanCollection,
   courseRosterCollection,
 } from '@sopan/domain/courses/types';
+import { createNotFoundError } from '@sopan/domain/errors';
 import { programmeCollection, termCollection } from '@sopan/domain/institution/types';
 import { type Membership, membershipCollection, type Role } from '@sopan/domain/people/types';
 import { compact } from 'es-toolkit';
 
-import { createNotFoundError, type Reader, requireDocument } from '../database';
+import { type Reader, requireDocument } from '../database';
 
 export interface ResolvedSubject {
   label: string | null;

@@ -6,12 +6,11 @@ import {
   setEnrolmentStatus,
 } from '@sopan/domain/courses/enrolments';
 import type { Course, Enrolment } from '@sopan/domain/courses/types';
+import { createNotFoundError, createConflictError } from '@sopan/domain/errors';
 import { formatCount, formatList } from '@sopan/domain/text';
 import { uniq } from 'es-toolkit';
 
 import type { CommandContext } from '../commands/types';
-import { createNotFoundError } from '../database';
-import { createConflictError } from '../institution/refusals';
 import { requireOpenCourse } from './courseAccess';
 import { writeCourseWithRoster } from './courseDocuments';
 import {

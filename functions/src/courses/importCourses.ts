@@ -8,6 +8,7 @@ import {
   planCourseImport,
 } from '@sopan/domain/courses/planCourseImport';
 import type { Enrolment } from '@sopan/domain/courses/types';
+import { createConflictError } from '@sopan/domain/errors';
 import type { FileLink } from '@sopan/domain/files/types';
 import type { JobReference } from '@sopan/domain/jobs/types';
 import { membershipCollection } from '@sopan/domain/people/types';
@@ -24,7 +25,6 @@ import {
   requireTerm,
 } from '../institution/institutionDocuments';
 import { readProgrammes } from '../institution/readProgrammes';
-import { createConflictError } from '../institution/refusals';
 import { type JobDefinition, startJob } from '../jobs/defineJob';
 import {
   attachEnrolments,

@@ -1,5 +1,6 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import type { Course } from '@sopan/domain/courses/types';
+import { createConflictError } from '@sopan/domain/errors';
 import type { PersonReference } from '@sopan/domain/people/types';
 import { formatList } from '@sopan/domain/text';
 import { uniq } from 'es-toolkit';
@@ -7,7 +8,6 @@ import { uniq } from 'es-toolkit';
 import type { CommandContext } from '../commands/types';
 import { createId } from '../database';
 import { requireOpenTerm, requireProgramme } from '../institution/institutionDocuments';
-import { createConflictError } from '../institution/refusals';
 import { requireOpenCourse } from './courseAccess';
 import { findCourseByCode, readCurrentFaculty } from './courseReads';
 import { storeCourse } from './storeCourse';

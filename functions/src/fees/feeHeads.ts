@@ -1,5 +1,5 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
-import { RefusalError } from '@sopan/domain/errors';
+import { createNotFoundError, RefusalError } from '@sopan/domain/errors';
 import { formatRupees } from '@sopan/domain/fees/money';
 import {
   feeDueCollection,
@@ -10,14 +10,7 @@ import {
 import { normalizeHeading } from '@sopan/domain/files/columns';
 
 import type { CommandContext } from '../commands/types';
-import {
-  createId,
-  createNotFoundError,
-  getCollection,
-  getReference,
-  type Reader,
-  requireDocument,
-} from '../database';
+import { createId, getCollection, getReference, type Reader, requireDocument } from '../database';
 
 export async function readFeeHeads(institutionId: string): Promise<FeeHead[]> {
   const { docs } = await getCollection(feeHeadCollection.getPath(institutionId)).get();

@@ -1,11 +1,11 @@
-import { RefusalError } from '@sopan/domain/errors';
+import { createNotFoundError, RefusalError } from '@sopan/domain/errors';
 import type { FeeStudent, Justification } from '@sopan/domain/fees/types';
 import { type Membership, membershipCollection } from '@sopan/domain/people/types';
 import { pick } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 
 import type { CommandContext } from '../commands/types';
-import { createNotFoundError, getCollection, readDocument } from '../database';
+import { getCollection, readDocument } from '../database';
 
 const BILLING_FIELDS = ['id', 'name', 'rollNumber', 'programmeId', 'status'] as const;
 

@@ -1,5 +1,5 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
-import { RefusalError } from '@sopan/domain/errors';
+import { createNotFoundError, RefusalError } from '@sopan/domain/errors';
 import type { ReceiptReference } from '@sopan/domain/fees/commands';
 import { addPaidAmount } from '@sopan/domain/fees/dues';
 import { formatRupees } from '@sopan/domain/fees/money';
@@ -22,14 +22,7 @@ import { buildLinkPath } from '@sopan/domain/links';
 import { pick, uniq } from 'es-toolkit';
 
 import type { CommandContext } from '../commands/types';
-import {
-  createId,
-  createNotFoundError,
-  getCollection,
-  getReference,
-  readDocument,
-  requireDocument,
-} from '../database';
+import { createId, getCollection, getReference, readDocument, requireDocument } from '../database';
 import { writeNotificationEvent } from '../notifications/writeNotificationEvent';
 import { buildJustification, describeStudent, requireStudent, toFeeStudent } from './feeStudents';
 import { readDues } from './newDues';

@@ -1,6 +1,7 @@
 import { extname } from 'node:path';
 
 import { RefusalError } from '@sopan/domain/errors';
+import { createFileError } from '@sopan/domain/files/fileError';
 import type { Worksheet } from '@sopan/domain/files/types';
 import { maxBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
@@ -13,10 +14,6 @@ const SAMPLE_LINE_COUNT = 100;
 const MAX_UNZIPPED_SIZE_BYTES = 40 * 1024 * 1024;
 /** The precision that spreadsheets show; later digits are binary noise (7.3000000000000007). */
 const SIGNIFICANT_DIGIT_COUNT = 15;
-
-function createFileError(message: string, userMessage: string): RefusalError {
-  return new RefusalError('invalid-argument', message, { userMessage, fieldName: 'file' });
-}
 
 /** Drops invisible characters, and the apostrophe that keeps exported text from being a formula. */
 function normalizeCell(text: string): string {

@@ -4,6 +4,7 @@ import {
   type CoursePlan,
   coursePlanCollection,
 } from '@sopan/domain/courses/types';
+import { createNotFoundError } from '@sopan/domain/errors';
 import type { DeletionImpact } from '@sopan/domain/institution/deletion';
 import type { Programme, ProgrammeOutcome } from '@sopan/domain/institution/types';
 import { formatCount, formatList } from '@sopan/domain/text';
@@ -11,7 +12,7 @@ import { compact, omit, partition, uniq } from 'es-toolkit';
 
 import type { CommandContext } from '../commands/types';
 import { writeCoursePlan } from '../courses/courseDocuments';
-import { createNotFoundError, getCollection, readDocuments } from '../database';
+import { getCollection, readDocuments } from '../database';
 import { describeKeptActions } from './dependents';
 import { readOpenTermIds, requireProgramme } from './institutionDocuments';
 import { writeProgramme } from './programmes';

@@ -1,3 +1,4 @@
+import { createConflictError } from '@sopan/domain/errors';
 import {
   type Institution,
   institutionCollection,
@@ -9,7 +10,6 @@ import {
 
 import type { CommandContext } from '../commands/types';
 import { getCollection, getReference, type Reader, requireDocument } from '../database';
-import { createConflictError } from './refusals';
 
 /** Reads the institution again, inside the transaction that changes it. */
 export function lockInstitution({

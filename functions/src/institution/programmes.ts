@@ -1,5 +1,6 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import { courseCollection } from '@sopan/domain/courses/types';
+import { createNotFoundError, createConflictError } from '@sopan/domain/errors';
 import { buildNbaOutcomes } from '@sopan/domain/institution/nbaOutcomes';
 import { sortOutcomes } from '@sopan/domain/institution/programmeOutcomes';
 import {
@@ -9,10 +10,9 @@ import {
 import { type Programme, programmeCollection } from '@sopan/domain/institution/types';
 
 import type { CommandContext } from '../commands/types';
-import { createId, createNotFoundError, getCollection, getReference } from '../database';
+import { createId, getCollection, getReference } from '../database';
 import { requestRecompute } from '../reports/requestRecompute';
 import { readOpenTermIds, requireProgramme } from './institutionDocuments';
-import { createConflictError } from './refusals';
 
 /** Reports copy a programme's name and outcomes, so its courses in open terms are recomputed. */
 export async function writeProgramme(

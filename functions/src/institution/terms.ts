@@ -1,5 +1,6 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import { formatDate } from '@sopan/domain/dates';
+import { createConflictError } from '@sopan/domain/errors';
 import { MAX_OPEN_TERM_COUNT, MAX_TERM_COUNT } from '@sopan/domain/institution/schemas';
 import { type Term, termCollection } from '@sopan/domain/institution/types';
 import type { JobReference } from '@sopan/domain/jobs/types';
@@ -15,7 +16,6 @@ import {
   requireOpenTerm,
   requireTerm,
 } from './institutionDocuments';
-import { createConflictError } from './refusals';
 
 function writeTerm({ transaction, institution }: CommandContext, term: Term): void {
   transaction.set(getReference(termCollection.getDocumentPath(institution.id, term.id)), term);

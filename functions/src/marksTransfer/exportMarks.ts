@@ -1,11 +1,12 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
+import { createConflictError } from '@sopan/domain/errors';
 import type { FileLink } from '@sopan/domain/files/types';
 import {
   buildInternalMarksRows,
   computeInternalMarks,
 } from '@sopan/domain/marksTransfer/internalMarks';
 import { buildMarksSheetRows } from '@sopan/domain/marksTransfer/marksSheet';
-import { createPlanError, requireAssessment } from '@sopan/domain/planning/planEditing';
+import { requireAssessment } from '@sopan/domain/planning/planEditing';
 
 import type { CommandContext } from '../commands/types';
 import { requireStaffCourse } from '../courses/courseAccess';
@@ -44,7 +45,7 @@ export async function exportInternalMarks(
   const { settings } = context.institution;
   const internalMarks = computeInternalMarks({ course, plan, settings, roster, records });
   if (internalMarks.includedAssessments.length === 0) {
-    throw createPlanError(
+    throw createConflictError(
       `courseId=${courseId} has no scored internal assessment`,
       'No internal assessment with a weight has marks yet.',
     );

@@ -1,10 +1,11 @@
 import type { CommandInput, CommandResult } from '@sopan/domain/commands/commandTable';
 import type { AssessmentItem, CourseRoster } from '@sopan/domain/courses/types';
+import { createConflictError } from '@sopan/domain/errors';
 import { formatMarks } from '@sopan/domain/numbers';
 import type { PlanContent } from '@sopan/domain/planning/copyPlan';
 import { addItems, saveChoiceGroup } from '@sopan/domain/planning/itemEdits';
 import { normalizeItemLabel } from '@sopan/domain/planning/itemLabels';
-import { createPlanError, requireUnlockedAssessment } from '@sopan/domain/planning/planEditing';
+import { requireUnlockedAssessment } from '@sopan/domain/planning/planEditing';
 import type { MarkValue } from '@sopan/domain/records/types';
 import { formatCount } from '@sopan/domain/text';
 import { uniqBy } from 'es-toolkit';
@@ -38,7 +39,7 @@ function createItems(
 function requireItem(items: AssessmentItem[], label: string): AssessmentItem {
   const item = items.find((other) => normalizeItemLabel(other.label) === normalizeItemLabel(label));
   if (item) return item;
-  throw createPlanError(
+  throw createConflictError(
     `label=${label} matches no item`,
     `This assessment has no ${label}. ${STALE_PREVIEW_ADVICE}`,
   );
@@ -51,7 +52,7 @@ function validateRow(
 ): StudentMarks {
   const student = roster.enrolmentByStudentId[studentId];
   if (student?.status !== 'enrolled') {
-    throw createPlanError(
+    throw createConflictError(
       `studentId=${studentId} is not enrolled in courseId=${roster.courseId}`,
       `${student?.name ?? 'A student'} is no longer in this course. ${STALE_PREVIEW_ADVICE}`,
     );
@@ -61,7 +62,7 @@ function validateRow(
     const value = marks[index];
     if (value === undefined || value === 'unchanged') return;
     if (typeof value === 'number' && value > maxMarks) {
-      throw createPlanError(
+      throw createConflictError(
         `marks=${value} exceeds maxMarks=${maxMarks} for itemId=${id}`,
         `${student.name}'s marks for ${label} can't be more than ${formatMarks(maxMarks)}. ${STALE_PREVIEW_ADVICE}`,
       );

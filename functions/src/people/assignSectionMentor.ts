@@ -1,4 +1,5 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
+import { createNotFoundError } from '@sopan/domain/errors';
 import { formatCohort } from '@sopan/domain/people/cohorts';
 import { MAX_MENTEE_COUNT, toPersonReference } from '@sopan/domain/people/links';
 import { formatCount } from '@sopan/domain/text';
@@ -6,7 +7,6 @@ import { formatCount } from '@sopan/domain/text';
 import { getMemberships, requireCurrentMember } from '../access/queryMemberships';
 import { saveMembershipEdits } from '../access/saveMembershipEdits';
 import type { CommandContext } from '../commands/types';
-import { createNotFoundError } from '../database';
 
 export async function assignSectionMentor(
   { transaction, institution, recordAudit }: CommandContext,

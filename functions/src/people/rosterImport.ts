@@ -1,4 +1,5 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
+import { createNotFoundError } from '@sopan/domain/errors';
 import type { JobReference } from '@sopan/domain/jobs/types';
 import { parseRoster } from '@sopan/domain/people/parseRoster';
 import { listRosterKeys, planRoster } from '@sopan/domain/people/planRoster';
@@ -16,7 +17,6 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { findMembersByKeys } from '../access/memberKeyIndex';
 import { getMemberships } from '../access/queryMemberships';
 import type { CommandContext } from '../commands/types';
-import { createNotFoundError } from '../database';
 import { createTemporaryPath } from '../files/fileLinks';
 import { readWorksheets } from '../files/readWorksheets';
 import { readProgrammes } from '../institution/readProgrammes';

@@ -1,5 +1,6 @@
 import type { CommandInput, CommandResult } from '@sopan/domain/commands/commandTable';
 import type { Course } from '@sopan/domain/courses/types';
+import { createConflictError } from '@sopan/domain/errors';
 import { programmeCollection, termCollection } from '@sopan/domain/institution/types';
 import {
   copyPlan,
@@ -7,7 +8,6 @@ import {
   isEmptyPlan,
   type PlanPlacement,
 } from '@sopan/domain/planning/copyPlan';
-import { createPlanError } from '@sopan/domain/planning/planEditing';
 
 import type { CommandContext } from '../commands/types';
 import { requireStaffCourse } from '../courses/courseAccess';
@@ -37,13 +37,13 @@ export async function copyCoursePlan(
   const sourceCourse = await requireStaffCourse(context, sourceCourseId);
   const sourcePlan = await readPlan(context, sourceCourseId);
   if (isEmptyPlan(sourcePlan)) {
-    throw createPlanError(
+    throw createConflictError(
       `sourceCourseId=${sourceCourseId} has an empty plan`,
       `${sourceCourse.title} has no outcomes or assessments to copy.`,
     );
   }
   if (!isEmptyPlan(plan)) {
-    throw createPlanError(
+    throw createConflictError(
       `courseId=${courseId} has a plan`,
       `${course.title} already has outcomes or assessments. Delete them first, or choose another course.`,
     );

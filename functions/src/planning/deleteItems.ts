@@ -1,14 +1,11 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import type { Course } from '@sopan/domain/courses/types';
+import { createConflictError } from '@sopan/domain/errors';
 import * as assessmentEdits from '@sopan/domain/planning/assessmentEdits';
 import { countScoredStudents } from '@sopan/domain/planning/assessmentMarks';
 import type { PlanContent } from '@sopan/domain/planning/copyPlan';
 import * as itemEdits from '@sopan/domain/planning/itemEdits';
-import {
-  createPlanError,
-  requireAssessment,
-  requireRecord,
-} from '@sopan/domain/planning/planEditing';
+import { requireAssessment, requireRecord } from '@sopan/domain/planning/planEditing';
 import { formatCount } from '@sopan/domain/text';
 
 import type { CommandContext } from '../commands/types';
@@ -32,7 +29,7 @@ async function commitDeletion(
   const scoredCount = countScoredStudents(records, itemIds);
   const students = formatCount(scoredCount, 'student');
   if (scoredCount > 0 && !deletesMarks) {
-    throw createPlanError(
+    throw createConflictError(
       `scoredCount=${scoredCount} and deletesMarks=false`,
       `${description} has marks for ${students}. Confirm that they should be deleted too.`,
     );

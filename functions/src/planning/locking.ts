@@ -1,7 +1,7 @@
 import type { CommandInput, CommandResult } from '@sopan/domain/commands/commandTable';
+import { createConflictError } from '@sopan/domain/errors';
 import { getEntryProgress } from '@sopan/domain/planning/assessmentMarks';
 import {
-  createPlanError,
   requireAssessment,
   requireUnlockedAssessment,
   upsertAssessment,
@@ -24,7 +24,7 @@ export async function lockAssessment(
   ]);
   const { enteredCount, partialRows } = getEntryProgress(assessment, roster, records);
   if (enteredCount + partialRows.length === 0) {
-    throw createPlanError(
+    throw createConflictError(
       `assessmentId=${assessmentId} has no marks`,
       `${assessment.name} has no marks yet. Lock it when they are final.`,
     );
@@ -48,7 +48,7 @@ export async function reopenAssessment(
   const { course, plan } = await readEditablePlan(context, courseId);
   const assessment = requireAssessment(plan, assessmentId);
   if (!assessment.isLocked) {
-    throw createPlanError(
+    throw createConflictError(
       `assessmentId=${assessmentId} is not locked`,
       `${assessment.name} is already open.`,
     );

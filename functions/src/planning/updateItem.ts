@@ -1,13 +1,10 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
 import type { AssessmentItem } from '@sopan/domain/courses/types';
+import { createConflictError } from '@sopan/domain/errors';
 import { formatMarks } from '@sopan/domain/numbers';
 import type { PlanContent } from '@sopan/domain/planning/copyPlan';
 import * as itemEdits from '@sopan/domain/planning/itemEdits';
-import {
-  createPlanError,
-  requireAssessment,
-  requireRecord,
-} from '@sopan/domain/planning/planEditing';
+import { requireAssessment, requireRecord } from '@sopan/domain/planning/planEditing';
 import { compareNaturally, formatCount, formatList } from '@sopan/domain/text';
 
 import type { CommandContext } from '../commands/types';
@@ -35,7 +32,7 @@ async function assertNoMarkExceeds(
   });
   if (descriptions.length === 0) return;
   const names = formatList(descriptions.sort(compareNaturally), MAX_NAMED_STUDENT_COUNT);
-  throw createPlanError(
+  throw createConflictError(
     `${descriptions.length} stored marks exceed maxMarks=${maxMarks} for itemId=${id}`,
     `${formatCount(descriptions.length, 'student')} scored more than ${formatMarks(maxMarks)}: ${names}. Change their marks first.`,
     'maxMarks',

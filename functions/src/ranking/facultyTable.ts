@@ -1,4 +1,5 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
+import { createNotFoundError, createConflictError } from '@sopan/domain/errors';
 import { createFileError } from '@sopan/domain/files/fileError';
 import { membershipCollection } from '@sopan/domain/people/types';
 import type { FacultyImportPreview } from '@sopan/domain/ranking/commands';
@@ -14,10 +15,9 @@ import {
 import { formatCount } from '@sopan/domain/text';
 
 import type { CommandContext } from '../commands/types';
-import { createId, createNotFoundError, getCollection, getReference } from '../database';
+import { createId, getCollection, getReference } from '../database';
 import { readWorksheets } from '../files/readWorksheets';
 import { requireProgramme } from '../institution/institutionDocuments';
-import { createConflictError } from '../institution/refusals';
 import { readFacultyRecords, readFigureSources } from './yearlyFigures';
 
 const SAMPLE_ROW_COUNT = 3;

@@ -1,4 +1,5 @@
 import type { CommandInput } from '@sopan/domain/commands/commandTable';
+import { createNotFoundError } from '@sopan/domain/errors';
 import { programmeCollection } from '@sopan/domain/institution/types';
 import { type FigureSources, formatTableYear, listScopes } from '@sopan/domain/ranking/figures';
 import { findFigureTable } from '@sopan/domain/ranking/tables';
@@ -11,13 +12,7 @@ import {
 import { getFirestore } from 'firebase-admin/firestore';
 
 import type { CommandContext } from '../commands/types';
-import {
-  createNotFoundError,
-  getCollection,
-  getReference,
-  readDocument,
-  type Reader,
-} from '../database';
+import { getCollection, getReference, readDocument, type Reader } from '../database';
 
 export async function readFacultyRecords(
   reader: Reader,

@@ -39,9 +39,9 @@ import {
   type CourseStudent,
   useCourse,
   useCourseStudents,
-  useMinAttendancePct,
   useReadOnlyReason,
 } from '../../hooks/useCourseData';
+import { useTermSettings } from '../../hooks/useReports';
 import { useAppNavigation } from '../../navigation/types';
 import { NO_MATCH_STATE, NO_STUDENTS_STATE } from '../marks/emptyStates';
 import { useSyncProblem } from '../marks/useSyncProblem';
@@ -63,7 +63,7 @@ interface CourseAttendanceProps {
 function CourseAttendance({ course, students }: CourseAttendanceProps): ReactElement {
   const courseId = course.id;
   const navigation = useAppNavigation();
-  const minimumPct = useMinAttendancePct(course.termId);
+  const minimumPct = useTermSettings(course.termId).minAttendancePct;
   const isEditable = useReadOnlyReason(course) === null;
   const problem = useSyncProblem(courseId);
   const [listName, setListName] = useState<ListName>('sessions');

@@ -5,8 +5,9 @@ import { countClassesToRestore, getAttendanceTotal } from '@sopan/domain/scoring
 import { formatCount } from '@sopan/domain/text';
 
 import { combineResults, mapResult, type ReadResult } from '../../hooks/readResult';
-import { useCourse, useCourseStudents, useMinAttendancePct } from '../../hooks/useCourseData';
+import { useCourse, useCourseStudents } from '../../hooks/useCourseData';
 import { useOptionalDocument } from '../../hooks/useRead';
+import { useTermSettings } from '../../hooks/useReports';
 import { useSession } from '../../hooks/useSession';
 import { describeStudentRecord } from '../../services/studentRecords';
 
@@ -32,7 +33,7 @@ export function useStudentAttendance(
   const { institutionId, role } = useSession();
   const isFaculty = role === 'faculty';
   const course = useCourse(courseId);
-  const minimumPct = useMinAttendancePct(course.data?.termId);
+  const minimumPct = useTermSettings(course.data?.termId).minAttendancePct;
   const students = useCourseStudents(isFaculty ? courseId : null);
   const record = useOptionalDocument(
     isFaculty ? null : describeStudentRecord(institutionId, courseId, studentId),
