@@ -17,7 +17,7 @@ import { useSession } from '../../hooks/useSession';
 import type { RouteProps } from '../../navigation/types';
 import { describePacks } from '../../services/accreditation';
 
-const FORMAT_LABELS: Record<PackFormat, string> = { pdf: 'PDF', zip: 'CSV files' };
+const FORMAT_LABELS: Record<PackFormat, string> = { pdf: 'PDF', zip: 'CSV' };
 
 function ShareButton({ pack, format }: { pack: EvidencePack; format: PackFormat }): ReactElement {
   const getLink = useCommand('getPackLink');

@@ -4,10 +4,12 @@ import { formatCount } from '@sopan/domain/text';
 import { compact, mean } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
+import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListScreen } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Stack';
 import { useDocument, useQuery } from '../../hooks/useRead';
 import { useSession } from '../../hooks/useSession';
 import type { RouteProps } from '../../navigation/types';
@@ -29,10 +31,17 @@ function SurveyRow({ survey, onPress }: SurveyRowProps): ReactElement {
       icon={kind === 'exit' ? 'school' : 'briefcase'}
       tone={kind === 'exit' ? 'primary' : 'success'}
       title={SURVEY_KIND_LABELS[kind]}
-      subtitle={`${period}\n${formatCount(responseCount, 'response')}`}
-      value={`${mean(Object.values(averageByPoId)).toFixed(1)} of ${maxRating}`}
+      subtitle={period}
       onPress={onPress}
-    />
+    >
+      <Row wraps>
+        <Badge
+          label={`${mean(Object.values(averageByPoId)).toFixed(1)} of ${maxRating}`}
+          tone="primary"
+        />
+        <Badge label={formatCount(responseCount, 'response')} tone="neutral" />
+      </Row>
+    </ListRow>
   );
 }
 

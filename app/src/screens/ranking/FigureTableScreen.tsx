@@ -94,8 +94,6 @@ export function FigureTableScreen({ route, navigation }: RouteProps<'FigureTable
       getSectionTitle={({ scope }) => scope.label}
       renderItem={(entry) => (
         <ListRow
-          icon="calendar"
-          tone={entry.enteredCount === entry.requiredCount ? 'success' : 'warning'}
           title={formatTableYear(table, entry.year)}
           subtitle={summarizeEntry(table, entry)}
           trailing={
