@@ -4,6 +4,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { announceMembershipChange } from './access/announceMembershipChange';
 import { deleteAccount } from './account/deleteAccount';
+import { createActionTriggers } from './actions/triggers';
 import { exposeRefusals } from './callable';
 import { dispatchCommand } from './commands/dispatchCommand';
 import type { Dependencies } from './dependencies';
@@ -68,6 +69,7 @@ export function createFunctions(
       { ...options, schedule: '*/15 * * * *', memory: '1GiB', timeoutSeconds: 540 },
       () => runDailyTasks(dependencies),
     ),
+    ...createActionTriggers(options),
     ...createFeedbackTriggers(options),
     ...createNotificationTriggers(dependencies, options),
   };

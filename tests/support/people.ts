@@ -7,11 +7,13 @@ import {
   type Membership,
   membershipCollection,
 } from '@sopan/domain/people/types';
+import { membershipChangeCollection } from '@sopan/functions/access/saveMemberships';
 import { pick } from 'es-toolkit';
 
 import type { College, Member } from './college';
 import { runCommand } from './commands';
-import { readStoredDocument, waitForDocument } from './database';
+import { readStoredDocument, readStoredDocuments, waitForDocument } from './database';
+import { waitUntil } from './waitUntil';
 
 type MemberKey = Pick<Membership, 'institutionId' | 'id'>;
 
@@ -69,4 +71,10 @@ export function updatePerson(
 
 export function buildRosterFile(lines: string[]): UploadedFile {
   return { fileName: 'roster.csv', base64: Buffer.from(lines.join('\n')).toString('base64') };
+}
+
+/** Resolves once every area has handled the membership changes that are already saved. */
+export async function waitForMembershipChanges(institutionId: string): Promise<void> {
+  const path = membershipChangeCollection.getPath(institutionId);
+  await waitUntil(async () => (await readStoredDocuments(path)).length === 0);
 }

@@ -4,9 +4,9 @@ import { dismissFindings } from '../recommendations/dismissFindings';
 import type { ServerFeature } from '../serverFeature';
 import { addActionComment } from './addActionComment';
 import { createAction } from './createAction';
-import { followMembershipChanges } from './followMembershipChanges';
 import { getActionDraft } from './getActionDraft';
 import { getActionFigure } from './getActionFigure';
+import { refreshMemberActions } from './refreshActions';
 import { setActionStatus } from './setActionStatus';
 import { updateAction } from './updateAction';
 
@@ -20,5 +20,5 @@ export const actionsFeature: ServerFeature<typeof actionsCommands> = {
     setActionStatus,
     updateAction,
   },
-  onMembershipsChanged: followMembershipChanges,
+  onMembershipsChanged: refreshMemberActions,
 };

@@ -6,11 +6,11 @@ import { uniqBy } from 'es-toolkit';
 import type { CommandContext } from '../commands/types';
 import { listOwnerCandidates, requireAction, requireOwnSubject } from './actionAccess';
 import { readSubjectFigure } from './readSubjectFigure';
-import { resolveSubject } from './resolveSubject';
+import { resolveStoredSubject } from './resolveSubject';
 
 async function getEditDraft(context: CommandContext, actionId: string): Promise<ActionDraft> {
   const action = await requireAction(context, actionId, canEditAction);
-  const subject = await resolveSubject(context.transaction, context.institution.id, action.subject);
+  const subject = await resolveStoredSubject(context.transaction, context.institution.id, action);
   const candidates = [
     { ...action.owner, relation: 'Owner' },
     ...listOwnerCandidates(context.actor, subject),

@@ -1,5 +1,6 @@
 import type { OwnerCandidate } from '@sopan/domain/actions/commands';
 import type { ActionSubject } from '@sopan/domain/actions/subjects';
+import type { Action } from '@sopan/domain/actions/types';
 import {
   type Course,
   courseCollection,
@@ -9,6 +10,7 @@ import {
 import { createNotFoundError } from '@sopan/domain/errors';
 import { programmeCollection, termCollection } from '@sopan/domain/institution/types';
 import { type Membership, membershipCollection, type Role } from '@sopan/domain/people/types';
+import { RefusalError } from '@sopan/domain/errors';
 import { compact } from 'es-toolkit';
 
 import { type Reader, requireDocument } from '../database';
@@ -25,8 +27,17 @@ export interface ResolvedSubject {
 
 type SubjectOfKind<Kind> = Extract<ActionSubject, { kind: Kind }>;
 
-export function getStudentViewerIds(student: Membership): string[] {
-  return compact([student.id, student.mentor?.id, ...student.parentIds]);
+const NO_SUBJECT: ResolvedSubject = {
+  label: null,
+  termId: null,
+  programmeId: null,
+  responsiblePeople: [],
+  viewerIds: [],
+};
+
+/** A removed student keeps `parentIds` for a restore, but their parents have no access. */
+function getStudentViewerIds({ id, status, mentor, parentIds }: Membership): string[] {
+  return status === 'removed' ? [id] : compact([id, mentor?.id, ...parentIds]);
 }
 
 function listCourseFaculty({ faculty }: Course): OwnerCandidate[] {
@@ -155,7 +166,7 @@ export async function resolveSubject(
   }
   switch (subject.kind) {
     case 'none':
-      return { label: null, termId: null, programmeId: null, responsiblePeople: [], viewerIds: [] };
+      return NO_SUBJECT;
     case 'student':
       return resolveStudent(reader, institutionId, subject);
     case 'faculty':
@@ -164,5 +175,30 @@ export async function resolveSubject(
       return resolveCo(reader, institutionId, subject);
     case 'po':
       return resolvePo(reader, institutionId, subject);
+  }
+}
+
+async function resolveSubjectPerson(
+  reader: Reader,
+  institutionId: string,
+  subject: ActionSubject,
+): Promise<ResolvedSubject> {
+  if (subject.kind === 'student') {
+    return resolveStudent(reader, institutionId, { ...subject, courseId: null });
+  }
+  return subject.kind === 'faculty' ? resolveFaculty(reader, institutionId, subject) : NO_SUBJECT;
+}
+
+/** An action outlives its course, outcome and term; it then keeps its label and its person. */
+export async function resolveStoredSubject(
+  reader: Reader,
+  institutionId: string,
+  { subject, subjectLabel }: Action,
+): Promise<ResolvedSubject> {
+  try {
+    return await resolveSubject(reader, institutionId, subject);
+  } catch (error) {
+    if (!(error instanceof RefusalError && error.code === 'not-found')) throw error;
+    return { ...(await resolveSubjectPerson(reader, institutionId, subject)), label: subjectLabel };
   }
 }

@@ -4,7 +4,7 @@ import type { CommandInput } from '@sopan/domain/commands/commandTable';
 
 import type { CommandContext } from '../commands/types';
 import { assertDueDateAhead, requireAction, requireOwner } from './actionAccess';
-import { resolveSubject } from './resolveSubject';
+import { resolveStoredSubject } from './resolveSubject';
 import { getViewerIds, writeAction } from './writeAction';
 
 async function reassignAction(
@@ -12,7 +12,7 @@ async function reassignAction(
   action: Action,
   ownerId: string,
 ): Promise<Action> {
-  const subject = await resolveSubject(context.transaction, context.institution.id, action.subject);
+  const subject = await resolveStoredSubject(context.transaction, context.institution.id, action);
   const reassignedAction = { ...action, owner: await requireOwner(context, subject, ownerId) };
   return {
     ...reassignedAction,
