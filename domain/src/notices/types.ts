@@ -45,6 +45,8 @@ export interface NoticeReceipt extends Pick<
   recipientDescription: string;
   status: AcknowledgementStatus;
   acknowledgedAt: number | null;
+  /** True while a pending acknowledgement is set aside because the recipient is removed. */
+  isSuspended?: boolean;
 }
 
 export function getNoticeReceiptId(noticeId: string, membershipId: string): string {

@@ -175,6 +175,17 @@ describe('acknowledgement', () => {
 
     await waitUntil(async () => expect(await readNames('notRequired')).toEqual(['Prakash Rao']));
   });
+
+  test('is expected again of a restored member', async () => {
+    const { admin, parent } = await createCollege({ studentCount: 1 });
+    const { readNames } = await postNotice(admin, { audienceKind: 'role', audienceId: 'parent' });
+    await updateMember(parent, { status: 'removed' });
+    await waitUntil(async () => expect(await readNames()).toEqual([]));
+
+    await updateMember(parent, { status: 'active' });
+
+    await waitUntil(async () => expect(await readNames()).toEqual(['Prakash Rao']));
+  });
 });
 
 describe('withdrawal', () => {
