@@ -17,6 +17,7 @@ import { compact } from 'es-toolkit';
 
 import type { CommandContext } from '../commands/types';
 import { getCollection, getReference, requireDocument } from '../database';
+import { feedbackResponseCollection } from '../feedback/responses';
 import { countDependents, describeKeptActions } from '../institution/dependents';
 import { requireTerm } from '../institution/institutionDocuments';
 import { assertDeletable } from '../institution/refusals';
@@ -91,7 +92,11 @@ export async function deleteCourse(
   const { transaction, institution } = context;
   const { course, records, impact } = await readCourseUsage(context, courseId);
   assertDeletable(impact, `courseId=${courseId}`);
+  // Too few to be published, and of no use to anyone once the course is gone.
+  const responses = getCollection(feedbackResponseCollection.getPath(institution.id));
+  const { docs } = await transaction.get(responses.where('courseId', '==', courseId).select());
   const paths: string[] = [
+    ...docs.map(({ ref }) => ref.path),
     ...[
       courseCollection,
       coursePlanCollection,

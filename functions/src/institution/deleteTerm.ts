@@ -7,7 +7,12 @@ import { compact } from 'es-toolkit';
 
 import type { CommandContext } from '../commands/types';
 import { getReference } from '../database';
-import { countDependents, describeKeptActions } from './dependents';
+import {
+  countDependents,
+  deleteSurveys,
+  describeDeletedSurveys,
+  describeKeptActions,
+} from './dependents';
 import { requireTerm } from './institutionDocuments';
 import { assertDeletable } from './refusals';
 
@@ -22,7 +27,10 @@ export async function previewTermDeletion(
       courseCount > 0 &&
         `It has ${formatCount(courseCount, 'course')}. Delete the courses first, or close the term to keep its results.`,
     ]),
-    losses: compact([await describeKeptActions(context, 'termId', termId)]),
+    losses: compact([
+      await describeDeletedSurveys(context, 'termId', termId),
+      await describeKeptActions(context, 'termId', termId),
+    ]),
   };
 }
 
@@ -33,6 +41,7 @@ export async function deleteTerm(
   const { transaction, institution } = context;
   const { id, name } = await requireTerm(transaction, institution.id, input.termId);
   assertDeletable(await previewTermDeletion(context, input), `termId=${id}`);
+  await deleteSurveys(context, 'termId', id);
   transaction.delete(getReference(termCollection.getDocumentPath(institution.id, id)));
   context.recordAudit('settings', `Deleted the term ${name}`);
   return null;

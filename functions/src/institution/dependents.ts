@@ -1,3 +1,4 @@
+import { outcomeSurveyCollection } from '@sopan/domain/accreditation/types';
 import { actionCollection } from '@sopan/domain/actions/types';
 import type { CollectionDefinition } from '@sopan/domain/paths';
 import { formatCount } from '@sopan/domain/text';
@@ -26,4 +27,26 @@ export async function countDependents<Data>(
 ): Promise<number> {
   const query = getCollection(collection.getPath(institution.id)).where(fieldName, '==', id);
   return (await transaction.get(query.count())).data().count;
+}
+
+export async function describeDeletedSurveys(
+  context: CommandContext,
+  fieldName: 'termId' | 'programmeId',
+  id: string,
+): Promise<string | null> {
+  const surveyCount = await countDependents(context, outcomeSurveyCollection, fieldName, id);
+  return surveyCount > 0
+    ? `Its ${formatCount(surveyCount, 'accreditation survey')} will be deleted too.`
+    : null;
+}
+
+/** It reads, then writes. */
+export async function deleteSurveys(
+  { transaction, institution }: CommandContext,
+  fieldName: 'termId' | 'programmeId',
+  id: string,
+): Promise<void> {
+  const surveys = getCollection(outcomeSurveyCollection.getPath(institution.id));
+  const { docs } = await transaction.get(surveys.where(fieldName, '==', id).select());
+  for (const { ref } of docs) transaction.delete(ref);
 }

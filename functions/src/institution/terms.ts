@@ -8,6 +8,7 @@ import type { JobReference } from '@sopan/domain/jobs/types';
 import type { CommandContext } from '../commands/types';
 import { requireStaffCourse } from '../courses/courseAccess';
 import { createId, getCollection, getReference } from '../database';
+import { updateReportStartDates } from '../feedback/updateReportStartDates';
 import { startJob } from '../jobs/defineJob';
 import { recomputeTermsJob } from '../reports/recomputeTermsJob';
 import {
@@ -37,7 +38,7 @@ export async function saveTerm(
 ): Promise<{ termId: string }> {
   const { transaction, institution } = context;
   if (termId === null) await assertOpenTermLimit(institution.id);
-  else await requireOpenTerm(transaction, institution.id, termId);
+  const storedTerm = termId && (await requireOpenTerm(transaction, institution.id, termId));
   const { docs } = await transaction.get(getCollection(termCollection.getPath(institution.id)));
   const otherTerms = docs.map((document) => document.data()).filter(({ id }) => id !== termId);
   if (otherTerms.some((term) => term.name.toLowerCase() === name.toLowerCase())) {
@@ -50,6 +51,9 @@ export async function saveTerm(
     );
   }
   const id = termId ?? createId();
+  if (storedTerm && storedTerm.startDate !== startDate) {
+    await updateReportStartDates(transaction, institution.id, { id, startDate });
+  }
   writeTerm(context, {
     id,
     name,

@@ -1,3 +1,4 @@
+import { addCalendarDays } from '@sopan/domain/dates';
 import { DEFAULT_FORM_ITEMS } from '@sopan/domain/feedback/defaultForms';
 import {
   feedbackCommentsCollection,
@@ -5,11 +6,12 @@ import {
   feedbackReportCollection,
 } from '@sopan/domain/feedback/types';
 import { getRecommendationId, recommendationCollection } from '@sopan/domain/recommendations/types';
+import { feedbackResponseCollection } from '@sopan/functions/feedback/responses';
 
 import { type College, createCollege, createTerm } from '../../support/college';
 import { getRefusal, runCommand } from '../../support/commands';
 import { buildEnrolment, type CourseFixture, createCourse } from '../../support/courses';
-import { readStoredDocument, waitForDocument } from '../../support/database';
+import { readStoredDocument, readStoredDocuments, waitForDocument } from '../../support/database';
 import { buildFeedbackInput, submitFeedbackAs } from '../../support/feedback';
 
 let college: College;
@@ -44,6 +46,29 @@ describe('publication', () => {
       items: expect.arrayContaining([expect.objectContaining({ id: 'clarity', average: 4.2 })]),
       confidenceByCoId: { co1: { average: 3.6, ratingCount: 5 } },
     });
+  });
+
+  test("follows a change of its term's start date", async () => {
+    const term = await createTerm(college, { name: 'Summer term' });
+    const course = await createCourse(college, { termId: term.id });
+    await submitFeedbackAs(college.students.slice(0, 5), buildFeedbackInput(course));
+    const startDate = addCalendarDays(term.startDate, 7);
+
+    await runCommand(college.admin, 'saveTerm', { ...term, termId: term.id, startDate });
+
+    expect((await readReport(course))?.termStartDate).toBe(startDate);
+  });
+
+  test('unpublished responses are deleted with their course', async () => {
+    const course = await createCourse(college);
+    await submitFeedbackAs([college.student], buildFeedbackInput(course));
+
+    await runCommand(college.admin, 'deleteCourse', { courseId: course.id });
+
+    const path = feedbackResponseCollection.getPath(college.institutionId);
+    expect(await readStoredDocuments(path)).not.toContainEqual(
+      expect.objectContaining({ courseId: course.id }),
+    );
   });
 
   test('holds back the comments of an incomplete batch', async () => {

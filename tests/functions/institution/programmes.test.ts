@@ -1,11 +1,18 @@
+import { outcomeSurveyCollection } from '@sopan/domain/accreditation/types';
 import { coursePlanCollection } from '@sopan/domain/courses/types';
 import { programmeCollection, termCollection } from '@sopan/domain/institution/types';
+import { yearlyFiguresCollection } from '@sopan/domain/ranking/types';
 import { getProgrammeReportId, programmeReportCollection } from '@sopan/domain/reports/types';
 
 import { type College, createCollege, createProgramme, createTerm } from '../../support/college';
 import { getRefusal, runCommand } from '../../support/commands';
 import { buildOutcome, createCourse } from '../../support/courses';
-import { readStoredDocument, waitForDocument } from '../../support/database';
+import {
+  readStoredDocument,
+  readStoredDocuments,
+  waitForDocument,
+  writeStoredDocument,
+} from '../../support/database';
 
 const PO1 = {
   outcomeId: 'po1',
@@ -139,5 +146,52 @@ describe('a college with a course', () => {
       runCommand(college.admin, 'deleteTerm', { termId: college.term.id }),
     );
     expect(refusal.userMessage).toMatch(/It has 1 course/);
+  });
+});
+
+describe('a programme and a term that have a survey', () => {
+  const SURVEY_LOSS = 'Its 1 accreditation survey will be deleted too.';
+  let college: College;
+  let programmeId: string;
+
+  const readSurveys = () =>
+    readStoredDocuments(outcomeSurveyCollection.getPath(college.institutionId));
+
+  beforeEach(async () => {
+    college = await createCollege({ studentCount: 1 });
+    ({ id: programmeId } = await createProgramme(college, { name: 'Civil', code: 'CE' }));
+    await runCommand(college.admin, 'saveSurvey', {
+      surveyId: null,
+      programmeId,
+      termId: college.term.id,
+      kind: 'exit',
+      batch: '2025',
+      responseCount: 40,
+      maxRating: 5,
+      averageByPoId: { po1: 4 },
+    });
+  });
+
+  test('deleting the term announces and deletes the survey', async () => {
+    const input = { termId: college.term.id };
+    const { losses } = await runCommand(college.admin, 'previewTermDeletion', input);
+
+    await runCommand(college.admin, 'deleteTerm', input);
+
+    expect(losses).toEqual([SURVEY_LOSS]);
+    expect(await readSurveys()).toEqual([]);
+  });
+
+  test('deleting the programme announces and deletes the survey and its figures', async () => {
+    const path = yearlyFiguresCollection.getDocumentPath(college.institutionId, programmeId);
+    await writeStoredDocument(path, { scopeId: programmeId, valuesByYear: {} });
+    const { losses } = await runCommand(college.admin, 'previewProgrammeDeletion', { programmeId });
+
+    await runCommand(college.admin, 'deleteProgramme', { programmeId });
+
+    expect(losses).toEqual(
+      expect.arrayContaining([SURVEY_LOSS, 'Its yearly figures will be deleted too.']),
+    );
+    expect([await readSurveys(), await readStoredDocument(path)]).toEqual([[], undefined]);
   });
 });
