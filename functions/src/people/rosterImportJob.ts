@@ -1,4 +1,5 @@
 import { programmeCollection } from '@sopan/domain/institution/types';
+import { jobCollection } from '@sopan/domain/jobs/types';
 import type { MembershipEdit } from '@sopan/domain/people/links';
 import { buildMembership } from '@sopan/domain/people/memberships';
 import {
@@ -17,7 +18,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { findMembersByKeys } from '../access/memberKeyIndex';
 import { saveMembershipEdits } from '../access/saveMembershipEdits';
-import { createId, requireDocument } from '../database';
+import { createId, readDocument, requireDocument } from '../database';
 import { type JobContext, type JobDefinition, writeJob } from '../jobs/defineJob';
 import { invitationJob } from './invitationJob';
 
@@ -83,17 +84,19 @@ function importRows(
   });
 }
 
-/** The id is fixed, so that a repeated last step does not start a second sender. */
-async function startInvitations({ dependencies, institution, job }: JobContext): Promise<void> {
-  const batch = getFirestore().batch();
-  writeJob(batch, institution.id, {
-    id: `${job.id}-invitations`,
-    kind: invitationJob.kind,
-    input: { invitationStatus: 'pending', membershipId: null },
-    createdBy: job.createdBy,
-    createdAt: dependencies.getNow(),
+/** The id is fixed, so that a repeated last step neither starts a second sender nor resets it. */
+function startInvitations({ dependencies, institution, job }: JobContext): Promise<void> {
+  const id = `${job.id}-invitations`;
+  return getFirestore().runTransaction(async (transaction) => {
+    if (await readDocument(transaction, jobCollection.getDocumentPath(institution.id, id))) return;
+    writeJob(transaction, institution.id, {
+      id,
+      kind: invitationJob.kind,
+      input: { invitationStatus: 'pending', membershipId: null },
+      createdBy: job.createdBy,
+      createdAt: dependencies.getNow(),
+    });
   });
-  await batch.commit();
 }
 
 export const rosterImportJob: JobDefinition<

@@ -78,7 +78,7 @@ test('lists no private collection', () => {
   const privateIds = [
     'feedbackResponses',
     'feedbackComments',
-    'feedbackCounters',
+    'feedbackPublications',
     'leaveDetails',
     'commandResults',
     'accessGrants',

@@ -2,12 +2,18 @@ import { jobCollection } from '@sopan/domain/jobs/types';
 import type { RosterImportResult } from '@sopan/domain/people/rosterTypes';
 import { membershipCollection } from '@sopan/domain/people/types';
 import { buildXlsx } from '@sopan/functions/files/writeTables';
-import { ROWS_PER_STEP } from '@sopan/functions/people/rosterImportJob';
+import { rosterImportJob, ROWS_PER_STEP } from '@sopan/functions/people/rosterImportJob';
 import { range } from 'es-toolkit';
 
 import { type College, createCollege, createEmail } from '../../support/college';
 import { getRefusal, runCommand } from '../../support/commands';
-import { readStoredDocuments, updateStoredDocument, waitForJob } from '../../support/database';
+import {
+  readStoredDocuments,
+  updateStoredDocument,
+  waitForDocument,
+  waitForJob,
+} from '../../support/database';
+import { createTestDependencies } from '../../support/dependencies';
 import { readMail, waitForMail } from '../../support/outbox';
 import { buildRosterFile, readGrant } from '../../support/people';
 
@@ -120,4 +126,20 @@ test('refuses a file past the row limit and states the limit', async () => {
   const refusal = await getRefusal(runCommand(college.admin, 'previewRosterImport', input));
 
   expect(refusal.userMessage).toContain('takes up to 5000');
+});
+
+test('a repeated last step leaves the invitation job as it is', async () => {
+  const { institution, institutionId } = college;
+  const readJob = (id: string) => waitForDocument(jobCollection.getDocumentPath(institutionId, id));
+  const job = await readJob(await importLines(buildStudentLines(1), true));
+  await waitForJob(institutionId, `${job.id}-invitations`);
+  const input = job.input as Parameters<typeof rosterImportJob.runStep>[1];
+
+  await rosterImportJob.runStep(
+    { dependencies: createTestDependencies(), institution, job },
+    input,
+    null,
+  );
+
+  expect((await readJob(`${job.id}-invitations`)).status).toBe('done');
 });
