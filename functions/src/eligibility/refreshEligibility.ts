@@ -7,6 +7,7 @@ import {
 import {
   DEFAULT_ELIGIBILITY_RULES,
   ELIGIBILITY_RULES_ID,
+  type EligibilityOverride,
   type EligibilityRules,
   eligibilityRulesCollection,
   type EligibilityStatus,
@@ -15,9 +16,10 @@ import {
 import { getOverdueBalancePaise } from '@sopan/domain/fees/revenue';
 import { studentBalanceCollection } from '@sopan/domain/fees/types';
 import { institutionCollection, termCollection } from '@sopan/domain/institution/types';
+import { defineInstitutionCollection, type DocumentPath } from '@sopan/domain/paths';
 import { membershipCollection } from '@sopan/domain/people/types';
 import { getStudentReportId, studentReportCollection } from '@sopan/domain/reports/types';
-import { chunk, isEqual, uniq } from 'es-toolkit';
+import { chunk, isEqual, uniq, zipObject } from 'es-toolkit';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { getReference, type Reader, readDocument, readDocuments } from '../database';
@@ -26,6 +28,10 @@ import type { Dependencies } from '../dependencies';
 const STUDENTS_PER_TRANSACTION = 60;
 /** The recomputes of a class's courses contend for the same students. */
 const MAX_ATTEMPT_COUNT = 15;
+
+/** The override of a deleted status, under the same id, until the student has a course again. */
+const suspendedOverrideCollection =
+  defineInstitutionCollection<EligibilityOverride>('suspendedOverrides');
 
 export interface EligibilityRefresh {
   institutionId: string;
@@ -77,15 +83,29 @@ async function refreshStatuses(
     ),
   ]);
 
+  const missingIds = reportIds.filter((_, index) => !storedStatuses[index]);
+  const getOverridePath = (id: string): DocumentPath<EligibilityOverride> =>
+    suspendedOverrideCollection.getDocumentPath(institutionId, id);
+  const suspendedOverrideById = zipObject(
+    missingIds,
+    await readDocuments(transaction, missingIds.map(getOverridePath)),
+  );
+
   reportIds.forEach((id, index) => {
     const reference = getReference(eligibilityStatusCollection.getDocumentPath(institutionId, id));
     const student = students[index];
     const storedStatus = storedStatuses[index];
     const courses = Object.values(reports[index]?.resultByCourseId ?? {});
-    if (!student || student.status === 'removed' || courses.length === 0) {
+    // Removal withdraws a student from open courses only, so they stay in a term that is reopened.
+    if (!student || courses.length === 0) {
       if (storedStatus) transaction.delete(reference);
+      if (storedStatus?.override) {
+        transaction.set(getReference(getOverridePath(id)), storedStatus.override);
+      }
       return;
     }
+    const suspendedOverride = suspendedOverrideById[id];
+    if (suspendedOverride) transaction.delete(getReference(getOverridePath(id)));
     const checks = evaluateRules(rules, institution.settings.minAttendancePct, {
       courses,
       overduePaise: getOverdueBalancePaise(balances[index], today),
@@ -98,7 +118,7 @@ async function refreshStatuses(
       rollNumber: student.rollNumber ?? '',
       programmeId: student.programmeId,
       section: student.section,
-      ...decideEligibility(checks, storedStatus?.override ?? null),
+      ...decideEligibility(checks, storedStatus?.override ?? suspendedOverride ?? null),
     };
     if (!isEqual(status, storedStatus)) transaction.set(reference, status);
   });

@@ -31,6 +31,7 @@ import {
 } from '../../support/database';
 import { createTestDependencies } from '../../support/dependencies';
 import { buildPayment, createDue, downloadCsvRows } from '../../support/fees';
+import { waitForMembershipChanges } from '../../support/people';
 import { waitUntil } from '../../support/waitUntil';
 
 let college: College;
@@ -209,6 +210,32 @@ test('an override survives recomputation', async () => {
     isEligible: true,
     override: { note: 'Condoned on medical grounds', author: { id: college.admin.id } },
   });
+});
+
+test('an override returns with a student who is removed and restored', async () => {
+  const input = { membershipId: college.student.id };
+  await overrideStudent();
+  await runCommand(college.admin, 'removePerson', input);
+  await waitUntil(async () => expect(await readStatus()).toBeUndefined());
+
+  await runCommand(college.admin, 'restorePerson', input);
+
+  expect((await waitForStatus()).override?.note).toBe('Condoned on medical grounds');
+});
+
+test('reopening a term keeps the status of a student who has left since', async () => {
+  const { admin, institutionId, student, term } = college;
+  await runCommand(admin, 'closeTerm', { termId: term.id });
+  await runCommand(admin, 'removePerson', { membershipId: student.id });
+  await waitForMembershipChanges(institutionId);
+
+  const { jobId } = await runCommand(admin, 'reopenTerm', {
+    termId: term.id,
+    reason: 'Revaluation',
+  });
+  await waitForJob(institutionId, jobId);
+
+  expect(await readStatus()).toMatchObject({ studentId: student.id, isEligible: true });
 });
 
 test('withdrawing an override restores the rules, and both steps are logged', async () => {
