@@ -1,25 +1,26 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { writeFileSync } from 'node:fs';
 
-import { partition, sortBy } from 'es-toolkit';
+import { partition, sortBy, uniqBy } from 'es-toolkit';
 import { format, resolveConfig } from 'prettier';
 
-import { ROOT_DIRECTORY } from '../directories';
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../emulators/addresses';
+import { LOOPBACK_HOST, PORTS, PROJECT_ID, RULES_PROJECT_ID } from '../emulators/addresses';
 import {
   describeIndex,
   findMissingIndexes,
   type Index,
+  INDEX_CONFIG_PATH,
   type IndexConfig,
   isSingleFieldIndex,
   normalizeIndex,
+  readIndexConfig,
   type ReportedIndex,
 } from './indexes';
 
-const CONFIG_PATH = path.join(ROOT_DIRECTORY, 'firestore.indexes.json');
+/** Firestore's limit for a project without billing; with billing it is higher. */
+const MAX_COMPOSITE_INDEX_COUNT = 200;
 
-async function fetchUsedIndexes(): Promise<Index[]> {
-  const url = `http://${LOOPBACK_HOST}:${PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}:indexUsage?database=projects/${PROJECT_ID}/databases/(default)`;
+async function fetchUsedIndexes(projectId: string): Promise<Index[]> {
+  const url = `http://${LOOPBACK_HOST}:${PORTS.firestore}/emulator/v1/projects/${projectId}:indexUsage?database=projects/${projectId}/databases/(default)`;
   const response = await fetch(url);
   if (!response.ok) throw new Error(`url=${url} returned status=${response.status}`);
   const { reports = [] } = (await response.json()) as { reports?: { index: ReportedIndex }[] };
@@ -27,14 +28,17 @@ async function fetchUsedIndexes(): Promise<Index[]> {
 }
 
 async function writeConfig(config: IndexConfig): Promise<void> {
-  const options = { ...(await resolveConfig(CONFIG_PATH)), filepath: CONFIG_PATH };
-  writeFileSync(CONFIG_PATH, await format(JSON.stringify(config), options));
+  const options = { ...(await resolveConfig(INDEX_CONFIG_PATH)), filepath: INDEX_CONFIG_PATH };
+  writeFileSync(INDEX_CONFIG_PATH, await format(JSON.stringify(config), options));
 }
 
 /** Compares the queries that the running emulator has served with firestore.indexes.json. */
 export async function checkIndexes({ writesMissing = false } = {}): Promise<boolean> {
-  const config: IndexConfig = JSON.parse(readFileSync(CONFIG_PATH, 'utf8'));
-  const usedIndexes = await fetchUsedIndexes();
+  const config = readIndexConfig();
+  const usedIndexes = uniqBy(
+    (await Promise.all([PROJECT_ID, RULES_PROJECT_ID].map(fetchUsedIndexes))).flat(),
+    describeIndex,
+  );
   let missingIndexes = findMissingIndexes(config, usedIndexes);
   if (writesMissing) {
     const [singleFieldIndexes, compositeIndexes] = partition(missingIndexes, isSingleFieldIndex);
@@ -49,6 +53,9 @@ export async function checkIndexes({ writesMissing = false } = {}): Promise<bool
       : 'Add it with "npm run check:indexes -- --write".';
     console.error(`firestore.indexes.json lacks ${describeIndex(index)}. ${advice}`);
   }
-  console.log(`Indexes: ${usedIndexes.length} used, ${missingIndexes.length} missing.`);
-  return missingIndexes.length === 0;
+  const declaredCount = readIndexConfig().indexes.length;
+  console.log(
+    `Indexes: ${usedIndexes.length} used, ${missingIndexes.length} missing, ${declaredCount} composite declared (limit ${MAX_COMPOSITE_INDEX_COUNT}).`,
+  );
+  return missingIndexes.length === 0 && declaredCount <= MAX_COMPOSITE_INDEX_COUNT;
 }

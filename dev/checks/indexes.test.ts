@@ -1,4 +1,10 @@
-import { findMissingIndexes, type Index, type IndexConfig, normalizeIndex } from './indexes';
+import {
+  findFieldExemptions,
+  findMissingIndexes,
+  type Index,
+  type IndexConfig,
+  normalizeIndex,
+} from './indexes';
 
 const name = 'projects/demo/databases/(default)/collectionGroups/dues/indexes/_';
 const status = { fieldPath: 'status', order: 'ASCENDING' } as const;
@@ -25,6 +31,11 @@ test('lists an undeclared index once', () => {
   expect(findMissingIndexes(emptyConfig, [index, { ...index }])).toEqual([index]);
 });
 
+test('needs no composite index for equality filters alone', () => {
+  const fields = [{ fieldPath: 'role', order: 'ASCENDING' } as const, status];
+  expect(findMissingIndexes(emptyConfig, [{ ...index, fields }])).toEqual([]);
+});
+
 test('accepts a declared composite index', () => {
   expect(findMissingIndexes({ ...emptyConfig, indexes: [index] }, [index])).toEqual([]);
 });
@@ -36,4 +47,14 @@ test('accepts a collection-group index that a field override declares', () => {
   ];
   const usedIndex: Index = { ...index, queryScope, fields: [status] };
   expect(findMissingIndexes({ indexes: [], fieldOverrides }, [usedIndex])).toEqual([]);
+});
+
+test.each([
+  ['owner', 'owner.id', true],
+  ['*', 'status', true],
+  ['owner', 'ownerId', false],
+])('an exemption of %s covers %s: %s', (exemptPath, fieldPath, isCovered) => {
+  const fieldOverrides = [{ collectionGroup: 'dues', fieldPath: exemptPath, indexes: [] }];
+  const exemptions = findFieldExemptions({ indexes: [], fieldOverrides }, 'dues', fieldPath);
+  expect(exemptions).toEqual(isCovered ? fieldOverrides : []);
 });

@@ -1,5 +1,7 @@
 /** The `demo-` prefix keeps the Firebase tools from contacting a real project. */
 export const PROJECT_ID = 'demo-sopan';
+/** The functions belong to `PROJECT_ID`, so no trigger changes the fixtures of a rules test. */
+export const RULES_PROJECT_ID = `${PROJECT_ID}-rules`;
 export const LOOPBACK_HOST = '127.0.0.1';
 
 const MAX_PORT_OFFSET = 20_000;

@@ -40,3 +40,8 @@ export async function waitForExitCode(child: ChildProcess): Promise<number> {
   if (child.exitCode === null && child.signalCode === null) await once(child, 'exit');
   return child.exitCode ?? 1;
 }
+
+/** Resolves to whether the process exited with 0. */
+export async function runNode(args: string[], options?: ProcessOptions): Promise<boolean> {
+  return (await waitForExitCode(startProcess(process.execPath, args, options))) === 0;
+}

@@ -1,21 +1,18 @@
 import { availableParallelism } from 'node:os';
 
 import { checkBundles } from '../checks/checkBundles';
+import { checkFunctionsBuild } from '../checks/checkFunctionsBuild';
 import { checkIndexes } from '../checks/checkIndexes';
 import { ensureBackend } from '../emulators/backend';
-import { startProcess, waitForExitCode } from '../processes/childProcesses';
+import { runNode } from '../processes/childProcesses';
 import { runScript } from '../processes/runScript';
 
 // Jest's default leaves one of two cores idle, though the tests mostly wait for the emulators.
 // More than four workers would only queue behind the emulators.
 const WORKER_COUNT = Math.min(availableParallelism(), 4);
 
-async function runNode(...args: string[]): Promise<boolean> {
-  return (await waitForExitCode(startProcess(process.execPath, args))) === 0;
-}
-
 function runJest(args: string[]): Promise<boolean> {
-  return runNode(require.resolve('jest/bin/jest'), ...args);
+  return runNode([require.resolve('jest/bin/jest'), ...args]);
 }
 
 /** With arguments, only Jest runs, and it receives them. */
@@ -27,7 +24,7 @@ runScript(async () => {
   const isPassedByCheck = {
     tests: await runJest([`--maxWorkers=${WORKER_COUNT}`, '--workerIdleMemoryLimit=2GB']),
     indexes: await checkIndexes(),
-    'functions build': await runNode('--import', 'tsx', 'functions/scripts/build.ts'),
+    'functions build': await checkFunctionsBuild(),
     bundles: await checkBundles(),
   };
   for (const [name, isPassed] of Object.entries(isPassedByCheck)) {

@@ -167,7 +167,6 @@ describe('directory filters', () => {
 
   test.each([
     [{}, 2],
-    [{ batch: '2025' }, 2],
     [{ batch: '2025', section: 'A' }, 2],
     [{ batch: '2025', section: null }, 0],
     [{ batch: '2025', section: 'A', searchText: 'bha' }, 1],

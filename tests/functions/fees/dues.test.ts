@@ -79,6 +79,15 @@ describe('batch dues', () => {
     },
   );
 
+  test.each([
+    ['a programme', { batch: null }],
+    ['a batch', { programmeId: null }],
+  ])('%s alone selects its students', async (_, fields) => {
+    const preview = await runCommand(college.admin, 'previewBatchDues', buildBatch(fields));
+
+    expect(preview.studentCount).toBe(3);
+  });
+
   test('a step that runs again after a crash adds nothing and counts the same', async () => {
     await setUpCollege(30);
     const dueDates = range(12).map((index) => addCalendarDays(college.today, index + 1));
