@@ -8,7 +8,15 @@ import { ROOT_DIRECTORY } from '../directories';
 export const INDEX_CONFIG_PATH = path.join(ROOT_DIRECTORY, 'firestore.indexes.json');
 
 /** No query may sort by these fields or give them a range; `isServedByMerging` relies on it. */
-export const EQUALITY_ONLY_FIELD_PATHS = ['programmeId', 'role', 'status', 'termId'];
+export const EQUALITY_ONLY_FIELD_PATHS = [
+  'feeHeadId',
+  'invitationStatus',
+  'programmeId',
+  'recipient.id',
+  'role',
+  'status',
+  'termId',
+];
 
 interface IndexField {
   fieldPath: string;
