@@ -51,7 +51,6 @@ interface QueryCase {
 }
 
 const ADMIN = ['admin'] as const;
-const FACULTY = ['faculty'] as const;
 const STAFF = ['admin', 'faculty'] as const;
 const ADMIN_AND_FAMILY = ['admin', 'student', 'parent'] as const;
 const EQUALITY_OPERATORS = ['==', 'in', 'array-contains'];
