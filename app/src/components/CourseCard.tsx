@@ -2,12 +2,17 @@ import type { Level } from '@sopan/domain/reports/types';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { Tone } from '../theme/colors';
 import { spacing } from '../theme/tokens';
 import { Card } from './Card';
 import { ProgressBar } from './ProgressBar';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+
+const SEGMENT_GAP = 4;
+const MAX_COLUMN_COUNT = 5;
+const MAX_NARROW_COLUMN_COUNT = 3;
 
 export interface OutcomeSegment {
   /** "CO1 · L3". */
@@ -36,6 +41,11 @@ export function CourseCard({
   footnote,
   onPress,
 }: CourseCardProps): ReactElement {
+  const maxColumnCount = useIsNarrow() ? MAX_NARROW_COLUMN_COUNT : MAX_COLUMN_COUNT;
+  const rowCount = Math.ceil(segments.length / maxColumnCount);
+  const columnCount = Math.ceil(segments.length / rowCount);
+  // Rounded down, because widths that add up to just over 100% would wrap.
+  const width = `${Math.floor(1000 / columnCount) / 10}%` as const;
   return (
     <Card onPress={onPress}>
       <Row wraps justify="space-between">
@@ -46,9 +56,9 @@ export function CourseCard({
         {badge}
       </Row>
       {segments.length > 0 && (
-        <Row wraps gap={6} align="flex-start">
+        <Row wraps gap={0} align="flex-start" style={styles.segments}>
           {segments.map(({ label, level = null, tone }) => (
-            <Stack key={label} gap={spacing.xs} style={styles.segment}>
+            <Stack key={label} gap={spacing.xs} style={[styles.segment, { width }]}>
               <ProgressBar
                 valuePct={level === null && !tone ? null : 100}
                 level={level}
@@ -66,5 +76,6 @@ export function CourseCard({
 
 const styles = StyleSheet.create({
   heading: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  segment: { flexGrow: 1, minWidth: 56, maxWidth: 96 },
+  segments: { rowGap: spacing.sm, marginRight: -SEGMENT_GAP },
+  segment: { paddingRight: SEGMENT_GAP },
 });

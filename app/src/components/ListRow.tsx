@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { Tone } from '../theme/colors';
 import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -48,24 +49,28 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !trailing && !control && isChecked === undefined,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
+  // With a figure or badge at its end, a narrow row has no room for decoration.
+  const isCrowded = useIsNarrow() && Boolean(value || trailing);
   const content = (
     <Row gap={spacing.md} style={styles.row}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <Stack fills gap={2}>
-        <Text variant="rowTitle">{title}</Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-        {children ? (
-          <Stack gap={spacing.sm} style={styles.details}>
-            {children}
-          </Stack>
+      {leading ?? (icon && !isCrowded && <IconTile icon={icon} tone={tone} />)}
+      <Row fills wraps={isCrowded} gap={spacing.md} style={styles.body}>
+        <Stack fills={!isCrowded} gap={2} style={isCrowded && styles.crowdedText}>
+          <Text variant="rowTitle">{title}</Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {children ? (
+            <Stack gap={spacing.sm} style={styles.details}>
+              {children}
+            </Stack>
+          ) : null}
+        </Stack>
+        {value ? (
+          <Text variant="rowTitle" align="right" style={styles.value}>
+            {value}
+          </Text>
         ) : null}
-      </Stack>
-      {value ? (
-        <Text variant="rowTitle" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+        {trailing}
+      </Row>
       {isChecked !== undefined && (
         <Icon
           name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
@@ -73,7 +78,7 @@ export function ListRow({
           tone={isChecked ? 'primary' : 'neutral'}
         />
       )}
-      {hasChevron && <Icon name="chevron-forward" size={18} tone="neutral" />}
+      {hasChevron && !isCrowded && <Icon name="chevron-forward" size={18} tone="neutral" />}
     </Row>
   );
   const makePressable = (row: ReactElement): ReactElement =>
@@ -123,6 +128,9 @@ export function KeyValueRow({ label, value, tone }: KeyValueRowProps): ReactElem
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TARGET_SIZE },
+  body: { rowGap: spacing.xs },
+  // The figure or badge moves below the text rather than squeezing it under this width.
+  crowdedText: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   details: { marginTop: spacing.xs },
   value: { maxWidth: '45%' },
   label: { maxWidth: '60%' },

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useColors } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
@@ -17,7 +18,9 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** Replaces the back button. */
   leading?: ReactNode;
-  /** Icon buttons, an `OverflowMenu` or a `TermPicker`. */
+  /** A `TermPicker` or `Dropdown`: beside the title, or below it on a narrow screen. */
+  picker?: ReactNode;
+  /** Icon buttons or an `OverflowMenu`. */
   actions?: ReactNode;
   /** Stays below the title: a search field, filter chips, a dropdown. */
   toolbar?: ReactNode;
@@ -34,6 +37,7 @@ export function ScreenHeader({
   title,
   subtitle,
   leading,
+  picker,
   actions,
   toolbar,
   tabs,
@@ -43,6 +47,10 @@ export function ScreenHeader({
   const hasBackButton = use(NavigationRouteContext) !== undefined && !isTabScreen && !leading;
   // A title of one word cannot wrap, so the actions give way to it.
   const isSingleWord = !subtitle && !title.includes(' ');
+  const isNarrow = useIsNarrow();
+  const maxTitleLineCount = isNarrow ? 3 : 2;
+  const barPicker = isNarrow ? null : picker;
+  const toolbarPicker = isNarrow ? picker : null;
   const { top } = useSafeAreaInsets();
   const { surface } = useColors();
   return (
@@ -56,25 +64,30 @@ export function ScreenHeader({
           <Text
             role="heading"
             variant={hasBackButton || leading ? 'section' : 'title'}
-            numberOfLines={isSingleWord ? 1 : 2}
+            numberOfLines={isSingleWord ? 1 : maxTitleLineCount}
             style={title.length > MAX_FULL_SIZE_TITLE_LENGTH && subtitle ? styles.longTitle : null}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" numberOfLines={1}>
+            <Text variant="secondary" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}
         </Stack>
-        {actions ? (
+        {barPicker || actions ? (
           <Row gap={spacing.xs} style={styles.actions}>
+            {barPicker}
             {actions}
           </Row>
         ) : null}
       </Row>
-      {toolbar ? (
-        <Stack gap={spacing.xs} style={[styles.toolbar, !tabs && styles.lastToolbar]}>
+      {toolbarPicker || toolbar ? (
+        <Stack
+          gap={toolbarPicker ? 0 : spacing.xs}
+          style={[styles.toolbar, !tabs && styles.lastToolbar]}
+        >
+          {toolbarPicker}
           {toolbar}
         </Stack>
       ) : null}

@@ -12,7 +12,7 @@ import { useChartWidth } from './useChartWidth';
 
 const LABEL_HEIGHT = 18;
 const MIN_BAR_HEIGHT = 3;
-const MIN_COLUMN_WIDTH = 20;
+const MIN_COLUMN_WIDTH = 16;
 /** The approximate width of one character of a label. */
 const CHARACTER_WIDTH = 6.4;
 

@@ -7,7 +7,7 @@ import { Text } from '../Text';
 import { useChartWidth } from './useChartWidth';
 
 const LABEL_GAP = 4;
-const MARGIN = { top: 22, bottom: 20, horizontal: 22 };
+const MARGIN = { top: 22, bottom: 20, horizontal: 26 };
 const AXIS_HEIGHT = 18;
 const MAX_LABEL_WIDTH = 84;
 const MIN_LABEL_WIDTH = 44;
@@ -75,7 +75,7 @@ export function ProjectionChart({
       <Svg width={width} height={height} style={styles.plot}>
         {threshold !== undefined && (
           <Line
-            x2={width}
+            x2={width - MARGIN.horizontal}
             y1={getY(threshold)}
             y2={getY(threshold)}
             stroke={colors.danger.fill}
@@ -110,6 +110,16 @@ export function ProjectionChart({
           <Circle key={index} cx={getX(index)} cy={getY(value)} r={4.5} fill={stroke} />
         ))}
       </Svg>
+      {threshold !== undefined && (
+        <Text
+          variant="caption"
+          tone="danger"
+          allowFontScaling={false}
+          style={[styles.label, styles.thresholdLabel, { top: getY(threshold) - AXIS_HEIGHT / 2 }]}
+        >
+          {formatValue(threshold)}
+        </Text>
+      )}
       {allPoints.map(({ label, value }, index) => {
         if ((lastIndex - index) % labelInterval !== 0) return null;
         const textProps = {
@@ -145,5 +155,6 @@ export function ProjectionChart({
 const styles = StyleSheet.create({
   plot: { position: 'absolute' },
   labels: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'space-between' },
+  thresholdLabel: { position: 'absolute', right: -LABEL_GAP },
   label: { fontSize: 11, textAlign: 'center' },
 });

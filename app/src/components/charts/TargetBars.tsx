@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { MIN_TARGET_SIZE, spacing } from '../../theme/tokens';
 import { LevelBadge } from '../Badge';
 import { type FillStyle, ProgressBar } from '../ProgressBar';
@@ -8,11 +9,11 @@ import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { ChartItem } from './ChartItem';
 
-const MAX_INLINE_LABEL_LENGTH = 5;
+const MAX_CODE_LENGTH = 5;
+const MAX_WORD_LENGTH = 10;
 const MAX_INLINE_VALUE_LENGTH = 6;
-const CHARACTER_WIDTH = 10;
-/** In points at 100% text. */
-const MIN_INLINE_SCREEN_WIDTH = 340;
+const CODE_CHARACTER_WIDTH = 10;
+const WORD_CHARACTER_WIDTH = 8;
 
 export interface TargetBar extends FillStyle {
   label: string;
@@ -28,16 +29,29 @@ function describeBar({ label, valueLabel, level }: TargetBar): string {
   return `${label}: ${valueLabel}${typeof level === 'number' ? `, level ${level}` : ''}`;
 }
 
+/** A narrow screen and a level badge each take room from the label. */
+function getMaxInlineLabelLength(isNarrow: boolean, hasBadges: boolean): number {
+  if (isNarrow && hasBadges) return 0;
+  return isNarrow || hasBadges ? MAX_CODE_LENGTH : MAX_WORD_LENGTH;
+}
+
+function estimateTextWidth(length: number): number {
+  return (
+    length * (length > MAX_INLINE_VALUE_LENGTH ? WORD_CHARACTER_WIDTH : CODE_CHARACTER_WIDTH) + 6
+  );
+}
+
 /** A bar with a `level` gets its badge. Long labels go above their bars. */
 export function TargetBars({ bars }: { bars: TargetBar[] }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
+  const hasBadges = bars.some(({ level }) => level !== undefined);
   const labelLength = Math.max(0, ...bars.map(({ label }) => label.length));
   const valueLength = Math.max(0, ...bars.map(({ valueLabel }) => valueLabel.length));
   const isInline =
-    labelLength <= MAX_INLINE_LABEL_LENGTH &&
-    valueLength <= MAX_INLINE_VALUE_LENGTH &&
-    width / fontScale >= MIN_INLINE_SCREEN_WIDTH;
-  const getTextWidth = (length: number): number => (length * CHARACTER_WIDTH + 6) * fontScale;
+    labelLength <= getMaxInlineLabelLength(isNarrow, hasBadges) &&
+    valueLength <= MAX_INLINE_VALUE_LENGTH;
+  const getTextWidth = (length: number): number => estimateTextWidth(length) * fontScale;
 
   return (
     <View>

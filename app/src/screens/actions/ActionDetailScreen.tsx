@@ -1,6 +1,6 @@
 import { canEditAction, canSetActionStatus } from '@sopan/domain/actions/permissions';
 import { type Action, type ActionStatus, UNFINISHED_STATUSES } from '@sopan/domain/actions/types';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
@@ -25,7 +25,13 @@ import { FigureComparison } from './FigureComparison';
 import { RULE_APPEARANCES } from './ruleAppearance';
 import { SUBJECT_APPEARANCES } from './subjectAppearance';
 
-function ActionSummary({ action }: { action: Action }): ReactElement {
+function ActionSummary({
+  action,
+  children,
+}: {
+  action: Action;
+  children: ReactNode;
+}): ReactElement {
   const { icon, audience } = SUBJECT_APPEARANCES[action.subject.kind];
   return (
     <Card>
@@ -45,6 +51,7 @@ function ActionSummary({ action }: { action: Action }): ReactElement {
           <ListRow icon={icon} tone="warning" title={action.subjectLabel} subtitle={audience} />
         </>
       )}
+      {children}
     </Card>
   );
 }
@@ -93,28 +100,29 @@ function ActionDetail({ action }: { action: Action }): ReactElement {
         <CommentComposer actionId={actionId} onSent={() => scrollRef.current?.scrollToEnd()} />
       }
     >
-      <ActionSummary action={action} />
-      {canSetStatus && isUnfinished && (
-        <Row wraps>
-          {status === 'open' && (
+      <ActionSummary action={action}>
+        {canSetStatus && isUnfinished && (
+          <Row wraps>
+            {status === 'open' && (
+              <Button
+                isPill
+                variant="tinted"
+                icon="play"
+                label="Start"
+                isDisabled={isPending}
+                onPress={() => setStatus('inProgress')}
+              />
+            )}
             <Button
               isPill
-              variant="tinted"
-              icon="play"
-              label="Start"
+              icon="checkmark"
+              label="Mark as done"
               isDisabled={isPending}
-              onPress={() => setStatus('inProgress')}
+              onPress={() => setStatus('done')}
             />
-          )}
-          <Button
-            isPill
-            icon="checkmark"
-            label="Mark as done"
-            isDisabled={isPending}
-            onPress={() => setStatus('done')}
-          />
-        </Row>
-      )}
+          </Row>
+        )}
+      </ActionSummary>
       {action.openingFigure && (
         <FigureComparison actionId={actionId} openingFigure={action.openingFigure} />
       )}

@@ -31,15 +31,9 @@ export function ActionFieldset({ form, draft }: ActionFieldsetProps): ReactEleme
         control={control}
         name="title"
         label="What will be done"
-        placeholder="Weekly practice on trees and graphs"
+        placeholder="Weekly practice class"
       />
-      <TextField
-        control={control}
-        name="description"
-        label="Details"
-        kind="multiline"
-        hint="Optional"
-      />
+      <TextField control={control} name="description" label="Details (optional)" kind="multiline" />
       <DateField control={control} name="dueDate" label="Due date" minimumDate={today} />
       <CommandLoaded result={draft} isCompact>
         {({ ownerCandidates }) => <OwnerField control={control} candidates={ownerCandidates} />}

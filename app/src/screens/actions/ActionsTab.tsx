@@ -46,16 +46,14 @@ export function ActionsTab(): ReactElement {
   return (
     <ListScreen
       title="Actions"
-      actions={
-        <>
-          <OwnerFilter
-            owner={owner}
-            knownOwners={actions.data?.map((action) => action.owner) ?? []}
-            onChange={setOwner}
-          />
-          {canCreate && <IconButton isFilled tone="primary" {...newAction} />}
-        </>
+      picker={
+        <OwnerFilter
+          owner={owner}
+          knownOwners={actions.data?.map((action) => action.owner) ?? []}
+          onChange={setOwner}
+        />
       }
+      actions={canCreate && <IconButton isFilled tone="primary" {...newAction} />}
       toolbar={<FilterChips options={VIEW_OPTIONS} value={view} onChange={setView} />}
       result={actions}
       layout="cards"

@@ -6,11 +6,13 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Spinner } from '../../components/Spinner';
+import { Skeleton } from '../../components/Skeleton';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useCommandResult } from '../../hooks/useCommandResult';
 import { spacing } from '../../theme/tokens';
+
+const FIGURE_HEIGHT = 44;
 
 function Figure({ caption, figure }: { caption: string; figure: ActionFigure }): ReactElement {
   return (
@@ -44,20 +46,24 @@ export function FigureComparison({ actionId, openingFigure }: FigureComparisonPr
   const { status, data: currentFigure, retry } = useCommandResult('getActionFigure', { actionId });
   return (
     <Card>
-      <Row wraps gap={spacing.md} justify="space-between">
-        <Figure caption={`${openingFigure.label} when opened`} figure={openingFigure} />
+      <Row gap={spacing.md} justify="space-between">
+        <Stack fills>
+          <Figure caption={`${openingFigure.label} when opened`} figure={openingFigure} />
+        </Stack>
         <Icon name="arrow-forward" size={18} tone="neutral" />
-        {status === 'loading' && <Spinner />}
-        {status === 'offline' && <Text tone="neutral">Today’s needs a connection</Text>}
-        {status === 'error' && (
-          <Button variant="link" icon="refresh" label="Load today’s" onPress={retry} />
-        )}
-        {currentFigure && (
-          <Row gap={spacing.md}>
-            <Figure caption="Now" figure={currentFigure} />
-            <ChangeBadge change={getFigureChange(openingFigure, currentFigure)} />
-          </Row>
-        )}
+        <Stack fills>
+          {status === 'loading' && <Skeleton height={FIGURE_HEIGHT} />}
+          {status === 'offline' && <Text tone="neutral">Today’s needs a connection</Text>}
+          {status === 'error' && (
+            <Button variant="link" icon="refresh" label="Load today’s" onPress={retry} />
+          )}
+          {currentFigure && (
+            <Row wraps justify="space-between">
+              <Figure caption="Now" figure={currentFigure} />
+              <ChangeBadge change={getFigureChange(openingFigure, currentFigure)} />
+            </Row>
+          )}
+        </Stack>{' '}
       </Row>
     </Card>
   );

@@ -5,9 +5,12 @@ import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/ReadStates';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { useRecommendations } from '../../hooks/useRecommendations';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/types';
+import { spacing } from '../../theme/tokens';
+import { NextStepBox } from './FindingSteps';
 import { RULE_APPEARANCES } from './ruleAppearance';
 
 function MostUrgentStep({ termId }: { termId: string }): ReactElement {
@@ -38,14 +41,10 @@ function MostUrgentStep({ termId }: { termId: string }): ReactElement {
           }
           const { icon, tone } = RULE_APPEARANCES[entry.recommendation.ruleCode];
           return (
-            <Card onPress={openAll}>
-              <ListRow
-                hasChevron
-                icon={icon}
-                tone={tone}
-                title={finding.title}
-                subtitle={`${finding.evidence} ${finding.nextStep}.`}
-              />
+            <Card gap={spacing.sm} onPress={openAll}>
+              <ListRow hasChevron icon={icon} tone={tone} title={finding.title} />
+              <Text variant="secondary">{finding.evidence}</Text>
+              <NextStepBox finding={finding} />
             </Card>
           );
         }}

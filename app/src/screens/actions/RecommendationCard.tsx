@@ -2,6 +2,7 @@ import { isRecommendationTarget } from '@sopan/domain/actions/permissions';
 import type { OpenRecommendation } from '@sopan/domain/recommendations/openFindings';
 import { getRecommendationTitle } from '@sopan/domain/recommendations/titles';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -71,7 +72,8 @@ function FindingList(props: OpenRecommendation): ReactElement {
           </Row>
         </Stack>
       ))}
-      <Row wraps justify="space-between">
+      <Divider />
+      <Row wraps justify={nextCount > 0 ? 'space-between' : 'flex-end'} style={styles.listFooter}>
         {nextCount > 0 && (
           <Button
             variant="link"
@@ -119,3 +121,5 @@ export function RecommendationCard(props: OpenRecommendation): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ listFooter: { marginVertical: -spacing.xs } });

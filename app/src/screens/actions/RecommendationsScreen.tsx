@@ -13,7 +13,7 @@ export function RecommendationsScreen(): ReactElement {
     <Screen
       title="What to do"
       subtitle={role === 'parent' ? student?.name : 'Most urgent first'}
-      actions={<TermPicker termId={term?.id} onChange={setTermId} />}
+      picker={<TermPicker termId={term?.id} onChange={setTermId} />}
     >
       {term ? (
         <RecommendationList scope={null} termId={term.id} />

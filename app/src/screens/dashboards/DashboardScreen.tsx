@@ -47,7 +47,7 @@ export function DashboardScreen({ route, navigation }: RouteProps<'Dashboard'>):
     <Screen
       title={details.name ?? 'Dashboard'}
       subtitle={SCOPE_TITLES[scope.kind]}
-      actions={
+      picker={
         <TermPicker termId={termId} onChange={(id) => navigation.setParams({ termId: id })} />
       }
       tabs={<UnderlineTabs options={VIEW_OPTIONS} value={view} onChange={setView} />}

@@ -45,7 +45,7 @@ export function DashboardsTab(): ReactElement {
   return (
     <Screen
       title="Dashboards"
-      actions={<TermPicker termId={term?.id} onChange={setTermId} />}
+      picker={<TermPicker termId={term?.id} onChange={setTermId} />}
       toolbar={role === 'parent' && studentId !== null ? <ChildSwitcher /> : scopePicker}
       tabs={<UnderlineTabs options={VIEW_OPTIONS} value={view} onChange={setView} />}
       isScrollable={false}

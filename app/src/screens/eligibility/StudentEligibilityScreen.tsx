@@ -125,7 +125,7 @@ export function StudentEligibilityScreen({
     <Screen
       title={status?.name ?? 'Eligibility'}
       subtitle={status ? `${status.rollNumber} · Eligibility` : undefined}
-      actions={<TermPicker termId={term?.id} onChange={setTermId} />}
+      picker={<TermPicker termId={term?.id} onChange={setTermId} />}
       footer={
         status &&
         canOverride &&

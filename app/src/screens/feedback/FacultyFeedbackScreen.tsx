@@ -57,7 +57,7 @@ export function FacultyFeedbackScreen(): ReactElement {
     reports: useOwnFeedback(term?.id),
   });
   return (
-    <Screen title="Feedback" actions={<TermPicker termId={term?.id} onChange={selectTerm} />}>
+    <Screen title="Feedback" picker={<TermPicker termId={term?.id} onChange={selectTerm} />}>
       {term ? (
         <Loaded result={result}>{(data) => <TermFeedback term={term} {...data} />}</Loaded>
       ) : (

@@ -61,7 +61,7 @@ export function ProgrammeFeedbackScreen(): ReactElement {
   return (
     <ListScreen
       title="Feedback"
-      actions={<TermPicker termId={term?.id} onChange={selectTerm} />}
+      picker={<TermPicker termId={term?.id} onChange={selectTerm} />}
       toolbar={
         programmeId && (
           <Row>

@@ -15,7 +15,7 @@ export function SkillsCoursesScreen({ navigation }: RouteProps<'SkillsCourses'>)
   return (
     <ListScreen
       title="Student skills"
-      actions={<TermPicker termId={term?.id} onChange={selectTerm} />}
+      picker={<TermPicker termId={term?.id} onChange={selectTerm} />}
       header={
         <Banner
           icon="sparkles"

@@ -12,7 +12,7 @@ export function StudentSkillsScreen(): ReactElement {
   return (
     <Screen
       title="Skills"
-      actions={<TermPicker termId={term?.id} onChange={selectTerm} />}
+      picker={<TermPicker termId={term?.id} onChange={selectTerm} />}
       toolbar={role === 'parent' && studentId !== null && <ChildSwitcher />}
     >
       {studentId === null && <NoChildState />}

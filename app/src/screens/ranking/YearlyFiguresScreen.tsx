@@ -115,7 +115,7 @@ export function YearlyFiguresScreen(): ReactElement {
   return (
     <Screen
       title="Yearly figures"
-      actions={
+      picker={
         <Dropdown
           title="Reporting year"
           options={yearOptions}

@@ -5,6 +5,7 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme/tokens';
 
 export const EXPLANATION_TITLE = 'How this is worked out';
 
@@ -31,13 +32,15 @@ export function ExplanationButton({ topic, steps }: ExplanationButtonProps): Rea
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button
-        variant="link"
-        icon="calculator-outline"
-        label={EXPLANATION_TITLE}
-        accessibilityLabel={`${EXPLANATION_TITLE}: ${topic}`}
-        onPress={() => setIsOpen(true)}
-      />
+      <Stack style={{ marginVertical: -spacing.sm }}>
+        <Button
+          variant="link"
+          icon="calculator-outline"
+          label={EXPLANATION_TITLE}
+          accessibilityLabel={`${EXPLANATION_TITLE}: ${topic}`}
+          onPress={() => setIsOpen(true)}
+        />
+      </Stack>
       {isOpen && (
         <BottomSheet title={EXPLANATION_TITLE} subtitle={topic} onClose={() => setIsOpen(false)}>
           <ExplanationSteps steps={steps} />

@@ -19,7 +19,9 @@ import { type ReactElement, useState } from 'react';
 import { ChartCard } from '../../../components/charts/ChartCard';
 import { type TargetBar, TargetBars } from '../../../components/charts/TargetBars';
 import { Dropdown } from '../../../components/DropdownPill';
+import { Stack } from '../../../components/Stack';
 import { useAppNavigation } from '../../../navigation/types';
+import { spacing } from '../../../theme/tokens';
 import { ExplanationButton } from '../cards/Explanation';
 
 /** A CO below this level needs attention. */
@@ -95,15 +97,17 @@ export function CoAttainmentCard({ report }: { report: CourseReport }): ReactEle
       }
     >
       {scoredAssessments.length > 1 && (
-        <Dropdown
-          title="Assessment"
-          options={[
-            { value: null, label: 'All assessments' },
-            ...scoredAssessments.map(({ assessmentId: value, name }) => ({ value, label: name })),
-          ]}
-          value={assessment?.assessmentId ?? null}
-          onChange={setAssessmentId}
-        />
+        <Stack style={{ marginVertical: -spacing.sm }}>
+          <Dropdown
+            title="Assessment"
+            options={[
+              { value: null, label: 'All assessments' },
+              ...scoredAssessments.map(({ assessmentId: value, name }) => ({ value, label: name })),
+            ]}
+            value={assessment?.assessmentId ?? null}
+            onChange={setAssessmentId}
+          />
+        </Stack>
       )}
       <TargetBars bars={bars} />
       <ExplanationButton

@@ -46,7 +46,8 @@ export function PendingMarksCard(): ReactElement {
                 <Text variant="secondary">Pending marks</Text>
                 {otherPending.length > 0 && <Badge label={`${otherPending.length} more`} />}
               </Row>
-              <Text variant="section">{`${name} · ${course.title}`}</Text>
+              <Text variant="title">{name}</Text>
+              <Text>{course.title}</Text>
             </Stack>
             <ProgressBar valuePct={getPercentage(enteredCount, course.studentCount)} />
             <Row wraps justify="space-between">

@@ -18,6 +18,7 @@ import { Text } from '../../../components/Text';
 import { combineResults, mapResult } from '../../../hooks/readResult';
 import { useOptionalDocument, useReads } from '../../../hooks/useRead';
 import { useInstitutionSummary } from '../../../hooks/useReports';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useSession } from '../../../hooks/useSession';
 import { type RouteProps, useAppNavigation } from '../../../navigation/types';
 import { describeActionTally, describeProgrammeReport } from '../../../services/dashboards';
@@ -35,8 +36,10 @@ function Figure({
   value: string | number;
   tone?: Tone;
 }): ReactElement {
+  // Two to a row on a narrow screen.
+  const flexBasis = useIsNarrow() ? '40%' : '20%';
   return (
-    <Stack accessible aria-label={`${label}: ${value}`} fills gap={2}>
+    <Stack accessible aria-label={`${label}: ${value}`} gap={2} style={{ flexGrow: 1, flexBasis }}>
       <Text variant="section" tone={tone}>
         {value}
       </Text>
@@ -74,7 +77,7 @@ function FacultyCard({
           <CreateActionButton subject={{ kind: 'faculty', facultyId: faculty.id, termId }} />
         }
       />
-      <Row align="flex-start">
+      <Row wraps align="flex-start">
         <Figure
           label="Mean CO level"
           value={formatAttainment(meanAttainment)}
@@ -87,7 +90,7 @@ function FacultyCard({
         />
         {isModuleEnabled('actions') && <Figure label="Actions closed" value={closedActionCount} />}
         {isModuleEnabled('feedback') && (
-          <Figure label="Rating of 5" value={feedback ? formatRating(feedback.score) : '–'} />
+          <Figure label="Rating out of 5" value={feedback ? formatRating(feedback.score) : '–'} />
         )}
       </Row>
       <Row wraps>
@@ -139,7 +142,7 @@ export function FacultyPerformanceScreen({
   return (
     <ListScreen
       title="Faculty performance"
-      actions={
+      picker={
         <TermPicker termId={termId} onChange={(id) => navigation.setParams({ termId: id })} />
       }
       toolbar={

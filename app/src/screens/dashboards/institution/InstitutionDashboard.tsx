@@ -44,10 +44,10 @@ function ProgrammesCard({ summary, termId }: ViewProps): ReactElement {
     <ChartCard
       title={
         belowCount === 0
-          ? 'Every assessed programme meets its target'
+          ? 'No programme is below target'
           : `${formatCount(belowCount, 'programme')} below target`
       }
-      subtitle="Mean PO attainment. Tap one for its POs and courses."
+      subtitle="Mean PO attainment, against target"
     >
       <TargetBars bars={bars} />
     </ChartCard>

@@ -71,7 +71,7 @@ function PoSummary({ report, po }: { report: ProgrammeReport; po: PoResult }): R
           <ChartCard title={EXPLANATION_TITLE}>
             <ExplanationSteps steps={explainPoAttainment(courseCos, report.settings)} />
           </ChartCard>
-          <SectionHeader title="Course outcomes behind it" subtitle="Lowest level first" />
+          <SectionHeader title="COs behind it" subtitle="Lowest level first" />
         </>
       )}
     </>

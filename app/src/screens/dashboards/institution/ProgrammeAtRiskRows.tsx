@@ -1,6 +1,6 @@
 import { formatProjection } from '@sopan/domain/reports/insights';
 import { listAtRiskStudents, listProgrammeCourses } from '@sopan/domain/reports/programmeResults';
-import { formatList } from '@sopan/domain/text';
+import { formatCount } from '@sopan/domain/text';
 import type { ReactElement } from 'react';
 
 import { Loaded } from '../../../components/ReadStates';
@@ -25,7 +25,7 @@ export function ProgrammeAtRiskRows({
           students={listAtRiskStudents(report ? listProgrammeCourses(report) : []).map(
             (student) => ({
               ...student,
-              subtitle: `${student.rollNumber} · ${formatList(student.courseCodes, 3)}`,
+              subtitle: `${student.rollNumber} · ${student.courseCodes.length > 1 ? formatCount(student.courseCodes.length, 'course') : student.courseCodes[0]}`,
               figure: formatProjection(student),
               tone: 'danger',
             }),

@@ -18,6 +18,8 @@ import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
 import { ChartCard } from '../../../components/charts/ChartCard';
 import { ProjectionChart } from '../../../components/charts/ProjectionChart';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { ExplanationButton } from '../cards/Explanation';
 import { STAGE_LABELS, toChartProjection } from './ProjectionHero';
 
@@ -54,6 +56,8 @@ function OutlookBanner({
 interface CourseForecastCardProps {
   course: StudentCourseResult;
   settings: CalculationSettings;
+  /** Defaults to the course's title. */
+  title?: string;
   /** Adds what the remaining assessments need. */
   targetPct?: number;
 }
@@ -61,9 +65,10 @@ interface CourseForecastCardProps {
 export function CourseForecastCard({
   course,
   settings,
+  title = course.title,
   targetPct,
 }: CourseForecastCardProps): ReactElement {
-  const { title, prediction, assessments } = course;
+  const { prediction, assessments } = course;
   const scores = getWeightedScores(assessments);
   const stage = getProjectionStage([course]);
   const points = assessments.flatMap(({ date, scorePct, countedWeightPct }) =>
@@ -73,13 +78,22 @@ export function CourseForecastCard({
   );
   return (
     <ChartCard
-      title={prediction ? `${title}: ${formatProjection(prediction)}` : title}
+      title={title}
       subtitle={
         prediction
           ? compact([STAGE_LABELS[stage], formatRange(prediction)]).join(', ')
           : 'Not enough data: a forecast needs two assessments'
       }
-      trailing={isAtRisk(prediction) && <Badge label="At risk" tone="danger" />}
+      trailing={
+        prediction && (
+          <Stack gap={2} align="flex-end">
+            <Text variant="figure" tone={isAtRisk(prediction) ? 'danger' : 'default'}>
+              {formatProjection(prediction)}
+            </Text>
+            {isAtRisk(prediction) && <Badge label="At risk" tone="danger" />}
+          </Stack>
+        )
+      }
     >
       {prediction && (
         <ProjectionChart
@@ -93,7 +107,7 @@ export function CourseForecastCard({
       )}
       {prediction && (
         <ExplanationButton
-          topic={`Forecast for ${title}`}
+          topic={`Forecast for ${course.title}`}
           steps={explainPrediction(scores, settings)}
         />
       )}

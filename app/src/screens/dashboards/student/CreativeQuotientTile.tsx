@@ -22,7 +22,7 @@ export function CreativeQuotientTile({
       subtitle={
         creativeQuotient === null
           ? 'Not enough data'
-          : `${formatMarks(earnedMarks)} of ${formatMarks(maxMarks)} on Bloom 5–6`
+          : `${formatMarks(earnedMarks)} of ${formatMarks(maxMarks)}\non Bloom 5–6`
       }
       onPress={onPress}
     >

@@ -37,7 +37,7 @@ export function toChartProjection({
   lowPct,
   highPct,
 }: Prediction): ChartPoint & { low: number; high: number } {
-  return { label: 'Term end', value: projectedPct, low: lowPct, high: highPct };
+  return { label: 'Overall', value: projectedPct, low: lowPct, high: highPct };
 }
 
 export function ProjectionHero({

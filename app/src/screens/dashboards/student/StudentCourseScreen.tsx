@@ -46,7 +46,7 @@ function StudentCourseDetail({
       }
     >
       {hasMarks ? (
-        <CourseForecastCard course={result} settings={settings} />
+        <CourseForecastCard title="Course result" course={result} settings={settings} />
       ) : (
         <NoAssessmentsState isCompact />
       )}

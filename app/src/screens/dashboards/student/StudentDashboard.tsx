@@ -30,6 +30,7 @@ import { buildScoreBar } from '../cards/scoreBar';
 import { TermChangeCard } from '../cards/TermChangeCard';
 import type { ScopeDashboardProps } from '../scopeDashboard';
 import { CourseForecastCard } from './CourseForecastCard';
+import { MarksSoFarHero } from './MarksSoFarHero';
 import { ProjectionHero } from './ProjectionHero';
 import { StudentCoCard } from './StudentCoCard';
 
@@ -88,6 +89,7 @@ function StudentSoFar({ studentId, termId, summary }: ViewProps): ReactElement {
     .flatMap(({ status, scorePct }) => (status === 'complete' ? [scorePct] : []));
   return (
     <>
+      <MarksSoFarHero courses={summary.courses} />
       {summary.courses.map((course) => (
         <StudentCoCard
           key={course.courseId}

@@ -143,7 +143,7 @@ export function StudentProfileScreen({ route }: RouteProps<'StudentProfile'>): R
       ? TaughtCoursesProfile
       : FullProfile;
   return (
-    <Screen title="Student profile" actions={<TermPicker termId={term?.id} onChange={setTermId} />}>
+    <Screen title="Student profile" picker={<TermPicker termId={term?.id} onChange={setTermId} />}>
       <Profile studentId={studentId} term={term} />
     </Screen>
   );

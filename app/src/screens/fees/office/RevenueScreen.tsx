@@ -102,7 +102,7 @@ export function RevenueScreen({ navigation }: RouteProps<'Revenue'>): ReactEleme
   return (
     <Screen
       title="Revenue"
-      actions={
+      picker={
         revenue && (
           <Dropdown
             title="Academic year"

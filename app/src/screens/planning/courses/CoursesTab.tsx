@@ -125,7 +125,7 @@ export function CoursesTab(): ReactElement {
     <Screen
       title="Courses"
       isScrollable={term === null}
-      actions={<TermPicker termId={term?.id} onChange={setTermId} />}
+      picker={<TermPicker termId={term?.id} onChange={setTermId} />}
     >
       {term ? (
         <Courses term={term} />

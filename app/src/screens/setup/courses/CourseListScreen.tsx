@@ -90,7 +90,7 @@ function CourseList({ term, initialChoice, onTermChange }: CourseListProps): Rea
   return (
     <ListScreen
       title="Courses"
-      actions={<TermPicker termId={termId} onChange={onTermChange} />}
+      picker={<TermPicker termId={termId} onChange={onTermChange} />}
       toolbar={
         <>
           <SearchField

@@ -35,7 +35,7 @@ export function RecalculateScreen(): ReactElement {
   return (
     <Screen
       title="Recalculate"
-      actions={<TermPicker termId={term.id} onChange={setTermId} />}
+      picker={<TermPicker termId={term.id} onChange={setTermId} />}
       footer={
         <Button
           label={`Recalculate ${term.name}`}
