@@ -5,8 +5,13 @@ import type { RootStackParamList } from '@sopan/app/src/navigation/types';
 import type { DeviceServices, PushService } from '@sopan/app/src/services/deviceServices';
 import type { FirebaseClient } from '@sopan/app/src/services/firebaseClient';
 import { randomUUID } from 'expo-crypto';
-import { browserLocalPersistence, type Persistence, signInWithCustomToken } from 'firebase/auth';
-import type { ComponentType } from 'react';
+import {
+  browserLocalPersistence,
+  type Persistence,
+  signInWithCustomToken,
+  signOut,
+} from 'firebase/auth';
+import { type ComponentType, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -47,6 +52,8 @@ export function createPreviewRoot(
   const navigationRef = createNavigationContainerRef<RootStackParamList>();
   const networkChanges = createEmitter<boolean>();
   const openedUrls = createEmitter<string>();
+  const mountChanges = createEmitter<boolean>();
+  const unmounts = createEmitter<void>();
   let isOnline = true;
 
   const services: DeviceServices = {
@@ -63,6 +70,15 @@ export function createPreviewRoot(
 
   const controls: PreviewControls = {
     signIn: async (token) => void (await signInWithCustomToken(services.firebase.auth, token)),
+    resetApp: async () => {
+      await new Promise<void>((resolve) => {
+        const unsubscribe = unmounts.subscribe(() => resolve(unsubscribe()));
+        mountChanges.emit(false);
+      });
+      await signOut(services.firebase.auth);
+      await AsyncStorage.clear();
+      mountChanges.emit(true);
+    },
     isReady: () => navigationRef.isReady(),
     navigate: (routeName, params) =>
       navigationRef.dispatch(CommonActions.navigate(routeName, params)),
@@ -75,17 +91,24 @@ export function createPreviewRoot(
     setTextScale: (textScale) =>
       document.body.style.setProperty('text-size-adjust', `${textScale * 100}%`),
   };
-  window.sopanPreview = controls;
   window.addEventListener('online', () => controls.setOnline(true));
   window.addEventListener('offline', () => controls.setOnline(false));
 
   return function PreviewRoot() {
+    const [isMounted, setIsMounted] = useState(true);
+    useEffect(() => {
+      window.sopanPreview = controls;
+      return mountChanges.subscribe(setIsMounted);
+    }, []);
+    useEffect(() => {
+      if (!isMounted) unmounts.emit();
+    }, [isMounted]);
     return (
       <SafeAreaInsetsContext value={PHONE_INSETS}>
         <View
           style={{ flex: 1, width: '100%', maxWidth: MAX_PHONE_WIDTH, marginHorizontal: 'auto' }}
         >
-          <App services={services} navigationRef={navigationRef} />
+          {isMounted && <App services={services} navigationRef={navigationRef} />}
         </View>
       </SafeAreaInsetsContext>
     );

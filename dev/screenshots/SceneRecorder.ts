@@ -49,7 +49,7 @@ async function expandViewport(page: Page): Promise<void> {
   const overflowHeight = await page.evaluate(() =>
     Math.max(
       0,
-      ...[...document.querySelectorAll('div')]
+      ...[...(document.querySelector('[aria-modal="true"]') ?? document).querySelectorAll('div')]
         .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
         .filter((element) => !element.closest('[aria-hidden="true"]'))
         .map((element) => element.scrollHeight - element.clientHeight),
@@ -65,10 +65,9 @@ function getViewportSize(width: number): ViewportSize {
   return { width, height: Math.round(width * PHONE_ASPECT_RATIO) };
 }
 
-/** Reloads one page for every scene, because a new browser window costs seconds. */
+/** Uses one page for every scene, because loading the bundle costs seconds. */
 export class SceneRecorder {
-  /** The login whose stored session the next scene can reuse. */
-  private reusableLogin: Scene['login'] | undefined;
+  private needsReload = true;
 
   private constructor(
     private readonly page: Page,
@@ -92,30 +91,27 @@ export class SceneRecorder {
       if (message.type() !== 'error' || scene.state || DEV_SERVER_PATTERN.test(text)) return;
       console.warn(`  console.error in ${scene.name}: ${text.slice(0, MAX_MESSAGE_LENGTH)}`);
     };
-    // A cache left by an earlier scene would hide the scene's state.
-    const keepsSession = this.reusableLogin === scene.login && !scene.state;
 
     try {
-      await this.resetPage(keepsSession);
       page.on('pageerror', reportPageError).on('console', printConsoleError);
-      await this.openApp(keepsSession ? null : scene.login);
+      await this.resetApp();
+      await this.applyVariant(this.options.variants[0]);
+      if (scene.login !== null) await this.signIn(scene.login);
       await this.arrangeScene(scene);
     } catch (error) {
       problems.add((error as Error).message);
     }
     await this.savePictures(scene).catch((error: Error) => problems.add(error.message));
     page.off('pageerror', reportPageError).off('console', printConsoleError);
-    // Steps can sign out, pick a membership or leave unsynced edits.
-    const isReusable = !scene.steps && !scene.state && problems.size === 0;
-    this.reusableLogin = isReusable ? scene.login : undefined;
+    // After a lost connection, the Firestore client would keep its retry delay.
+    this.needsReload = scene.state !== undefined || problems.size > 0;
     return [...problems];
   }
 
-  private async resetPage(keepsSession: boolean): Promise<void> {
+  private async resetApp(): Promise<void> {
     const { page, options } = this;
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
-    await page.context().setOffline(false);
-    if (!keepsSession) {
+    if (this.needsReload) {
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
       // Leaving the app first keeps it from writing its state back.
       await page.goto('about:blank');
       const devTools = await page.context().newCDPSession(page);
@@ -124,17 +120,16 @@ export class SceneRecorder {
         storageTypes: 'local_storage,indexeddb',
       });
       await devTools.detach();
+      await page.goto(options.previewUrl, { timeout: 4 * TIMEOUT_MS });
+      await page.waitForFunction(() => window.sopanPreview !== undefined);
+    } else {
+      await page.evaluate(() => window.sopanPreview.resetApp());
     }
   }
 
-  private async openApp(login: Scene['login']): Promise<void> {
-    const { page } = this;
-    await page.goto(this.options.previewUrl, { timeout: 4 * TIMEOUT_MS });
-    await page.waitForFunction(() => window.sopanPreview !== undefined);
-    await this.applyVariant(this.options.variants[0]);
-    if (login === null) return;
+  private async signIn(login: string): Promise<void> {
     const customToken = await getAuth().createCustomToken(await activateUser(getSeedEmail(login)));
-    await page.evaluate((token) => window.sopanPreview.signIn(token), customToken);
+    await this.page.evaluate((token) => window.sopanPreview.signIn(token), customToken);
   }
 
   private async arrangeScene(scene: Scene): Promise<void> {

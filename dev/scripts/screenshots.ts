@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit';
 import { type Browser, chromium } from 'playwright-core';
 
 import { connectAdminApp } from '../emulators/adminApp';
@@ -67,7 +66,7 @@ runScript(async () => {
   });
 
   let failureCount = 0;
-  for (const scene of sortBy(scenes, [({ login }) => login ?? ''])) {
+  for (const scene of scenes) {
     const problems = await recorder.recordScene(scene);
     console.log(`${problems.length > 0 ? 'FAIL' : 'ok  '} ${scene.name}`);
     problems.forEach((problem) => console.log(`  ${problem}`));

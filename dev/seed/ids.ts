@@ -15,7 +15,7 @@ export const SEED_IDS = {
   strongStudent: 'cse-003',
   fallingStudent: 'cse-004',
   /** At risk; has the longest name. */
-  longNamedStudent: 'cse-012',
+  longNamedStudent: 'cse-052',
   /** The other child of `parent`. */
   sibling: 'ece-001',
   parent: 'parent-1',
@@ -31,7 +31,7 @@ export const SEED_IDS = {
 } as const;
 
 export const LOGIN_DESCRIPTIONS = {
-  admin: 'management of Kaveri Institute of Technology',
+  admin: 'management of Kaveri Institute',
   faculty: 'teaches two courses and mentors 20 students',
   student: 'an improving student',
   struggling: 'a student at risk',

@@ -143,7 +143,7 @@ export async function seedCollege(random: Random): Promise<SeededCollege> {
 
   const created = await createInstitution({
     id: SEED_IDS.institution,
-    name: 'Kaveri Institute of Technology',
+    name: 'Kaveri Institute',
     adminName: 'Mahesh Prabhu',
     adminEmail: getSeedEmail('registrar'),
     createdAt: Date.parse(pastTerm.startDate),
