@@ -1,7 +1,7 @@
 import { dropRightWhile, maxBy, sumBy } from 'es-toolkit';
 
 import { MAX_ITEMS_PER_ASSESSMENT, MAX_STUDENTS_PER_COURSE } from '../courses/types';
-import { RefusalError } from '../errors';
+import type { RefusalError } from '../errors';
 import { isEmptyRow, MAX_HEADING_LENGTH } from '../files/columns';
 import { createFileError } from '../files/fileError';
 import type { Worksheet } from '../files/types';
