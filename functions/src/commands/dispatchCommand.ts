@@ -14,6 +14,7 @@ import type { Dependencies } from '../dependencies';
 import { commandHandlers } from '../features';
 import { getDigest } from '../hashing';
 import { authorizeCaller } from './authorizeCaller';
+import { refuseStorageFailures } from './refuseStorageFailures';
 import { runInQueue } from './runInQueue';
 import { runOnce } from './storedResults';
 import type { CommandContext } from './types';
@@ -58,7 +59,7 @@ export async function dispatchCommand(
         const now = dependencies.getNow();
         const context: CommandContext = {
           ...caller,
-          dependencies,
+          dependencies: { ...dependencies, fileStore: refuseStorageFailures(dependencies.fileStore) },
           transaction,
           userId,
           now,
