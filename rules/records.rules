@@ -10,6 +10,10 @@
           && request.resource.data == {'requestedAt': request.time};
       }
 
+      match /offlineCourses/{courseId} {
+        allow get: if isFacultyOf(courseId);
+      }
+
       // A write may evaluate 1,000 expressions, and one cell costs about 70. The limits here are
       // those of domain/src/records/limits.ts.
       match /courses/{courseId}/studentRecords/{studentId} {

@@ -71,6 +71,7 @@ beforeAll(async () => {
   paths = {
     ...getReportPaths(college, course.id),
     recomputeState: `${root}/recomputeStates/${course.id}`,
+    offlineCourse: `${root}/offlineCourses/${course.id}`,
     studentRecommendation: getRecommendationPath(college, 'atRisk', college.student.id),
     mentorRecommendation: getRecommendationPath(college, 'atRisk', college.faculty.id),
     action: `${root}/actions/${actionId}`,
@@ -87,6 +88,7 @@ describe.each<[string, Caller[]]>([
   ['programme', ['admin']],
   ['institution', ['admin']],
   ['recomputeState', []],
+  ['offlineCourse', ['lecturer']],
   ['studentRecommendation', STUDENT_CIRCLE],
   ['mentorRecommendation', ['admin', 'mentor']],
   ['action', STUDENT_CIRCLE],

@@ -69,5 +69,9 @@ export function getRecommendationId(termId: string, ruleCode: RuleCode, targetId
   return `${termId}_${ruleCode}_${targetId}`;
 }
 
+export function getRecommendationTargetId(recommendationId: string): string {
+  return recommendationId.slice(recommendationId.lastIndexOf('_') + 1);
+}
+
 export const recommendationCollection =
   defineInstitutionCollection<Recommendation>('recommendations');

@@ -18,7 +18,7 @@ function createIndexLookup<Item>(items: Item[]): (item: Item) => number {
 }
 
 /** Drops `changedCellIds`, which only the rules use. */
-export function packRecords(records: StudentRecord[]): PackedRecords {
+export function packRecords(records: Pick<StudentRecord, 'studentId' | 'cells'>[]): PackedRecords {
   const allCells = records.flatMap(({ cells }) => Object.values(cells));
   const cellIds = uniq(records.flatMap(({ cells }) => Object.keys(cells)));
   const values = uniq(allCells.map(({ value }) => value));

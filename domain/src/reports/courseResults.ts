@@ -1,4 +1,4 @@
-import { mean } from 'es-toolkit';
+import { groupBy, mean } from 'es-toolkit';
 
 import { getEnrolledStudents } from '../courses/roster';
 import type { Assessment, CourseOutcome, CourseRoster } from '../courses/types';
@@ -84,7 +84,10 @@ function computeAssessmentResult(
   const completePcts = scores.flatMap(({ status, scorePct }) =>
     status === 'complete' ? (scorePct ?? []) : [],
   );
-  const countedItems = scores.flatMap((score) => score.countedItems);
+  const scoresByItemId = groupBy(
+    scores.flatMap((score) => score.countedItems),
+    ({ item }) => item.id,
+  );
   const coveredOutcomes = plan.outcomes.filter(({ id }) =>
     assessment.items.some(({ coIds }) => coIds.includes(id)),
   );
@@ -101,7 +104,7 @@ function computeAssessmentResult(
       coveredOutcomes.map(({ id }) => [id, getPooledAchievement(scoresByStudent, id, settings)]),
     ),
     items: assessment.items.map(({ id: itemId, label, maxMarks, coIds, bloomLevel }) => {
-      const itemScores = countedItems.filter(({ item }) => item.id === itemId);
+      const itemScores = scoresByItemId[itemId] ?? [];
       const meanPct = getMarksPct(getMarksTotal(itemScores));
       return {
         itemId,

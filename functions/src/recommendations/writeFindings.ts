@@ -10,6 +10,9 @@ import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { getReference, type Writer } from '../database';
 import { getDigest } from '../hashing';
 
+/** A finding takes about 500 bytes, and a mentor's one document holds those of every course. */
+const MAX_FINDINGS_PER_SOURCE = 100;
+
 /** What one source last wrote, by recommendation id. The source stores it with its own results. */
 export type FindingStates = Record<string, { digest: string; findingIds: string[] }>;
 
@@ -43,7 +46,7 @@ export function writeFindings(
 
   for (const [id, group] of Object.entries(groups)) {
     const [{ ruleCode, target, finding }] = group as [TargetedFinding];
-    const findings = group.map((entry) => entry.finding);
+    const findings = group.slice(0, MAX_FINDINGS_PER_SOURCE).map((entry) => entry.finding);
     const state = { digest: getDigest(findings), findingIds: findings.map((entry) => entry.id) };
     nextStates[id] = state;
     if (state.digest === previousStates[id]?.digest) continue;

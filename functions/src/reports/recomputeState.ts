@@ -7,6 +7,8 @@ export interface StudentState {
   digest: string;
   /** Of the attendance and the settings, which eligibility depends on. */
   attendanceDigest: string;
+  /** The only figure of the marks that eligibility depends on. */
+  internalPct: number | null;
   /** The assessments whose marks the student has been told about. */
   announcedAssessmentIds: string[];
 }

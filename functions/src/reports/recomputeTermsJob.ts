@@ -1,7 +1,4 @@
-import { courseCollection } from '@sopan/domain/courses/types';
-import { FieldPath } from 'firebase-admin/firestore';
-
-import { getCollection } from '../database';
+import { readCoursePage } from '../courses/readCoursePage';
 import type { JobDefinition } from '../jobs/defineJob';
 import { recomputeCourse } from './recomputeCourse';
 
@@ -20,23 +17,20 @@ export const recomputeTermsJob: JobDefinition<
   { courseCount: number }
 > = {
   kind: 'recomputeTerms',
-  async runStep({ dependencies, institution, job }, { termIds, isRebuild }, cursor) {
+  async runStep(context, { termIds, isRebuild }, cursor) {
     if (termIds.length === 0) return { doneCount: 0, totalCount: 0, result: { courseCount: 0 } };
-    const courses = getCollection(courseCollection.getPath(institution.id))
-      .where('termId', 'in', termIds)
-      .orderBy(FieldPath.documentId());
-    const totalCount = cursor ? job.totalCount : (await courses.count().get()).data().count;
-    const remainingCourses = cursor ? courses.startAfter(cursor.lastCourseId) : courses;
-    const { docs } = await remainingCourses.limit(COURSES_PER_STEP).select().get();
-
+    const { courses, progress, lastCourseId } = await readCoursePage(context, {
+      termIds,
+      afterCourseId: cursor?.lastCourseId,
+      pageSize: COURSES_PER_STEP,
+    });
     // One at a time: the courses of a programme would only queue for its report.
-    for (const { id } of docs)
-      await recomputeCourse(dependencies, institution.id, id, { isRebuild });
-
-    const doneCount = job.doneCount + docs.length;
-    const lastCourse = docs[COURSES_PER_STEP - 1];
-    return lastCourse
-      ? { doneCount, totalCount, nextCursor: { lastCourseId: lastCourse.id } }
+    for (const { id } of courses) {
+      await recomputeCourse(context.dependencies, context.institution.id, id, { isRebuild });
+    }
+    const { doneCount } = progress;
+    return lastCourseId
+      ? { ...progress, nextCursor: { lastCourseId } }
       : { doneCount, totalCount: doneCount, result: { courseCount: doneCount } };
   },
 };

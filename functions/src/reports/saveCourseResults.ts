@@ -1,12 +1,17 @@
 import { listCourseFindings } from '@sopan/domain/recommendations/courseFindings';
+import { getRecommendationTargetId } from '@sopan/domain/recommendations/types';
 import type { CourseResults } from '@sopan/domain/reports/courseResults';
 import { courseReportCollection } from '@sopan/domain/reports/types';
-import { isEqual, mapValues, union } from 'es-toolkit';
+import { isEqual, mapValues, omit, pick, union } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { getReference, readDocument, type Writer } from '../database';
 import { getDigest } from '../hashing';
-import { invalidateFindingStates, writeFindings } from '../recommendations/writeFindings';
+import {
+  type FindingStates,
+  invalidateFindingStates,
+  writeFindings,
+} from '../recommendations/writeFindings';
 import { announceNewMarks } from './announceNewMarks';
 import type { CourseInputs } from './readCourseSnapshot';
 import {
@@ -14,7 +19,22 @@ import {
   type RecomputeState,
   recomputeStateCollection,
 } from './recomputeState';
+import { writeOfflineCourse } from './writeOfflineCourse';
 import { buildStudentState, deleteStudentResult, writeStudentResult } from './writeStudentResults';
+
+/** A student's entry and findings take up to 25 KB, and a commit holds 10 MiB. */
+export const MAX_STUDENTS_PER_COMMIT = 100;
+
+export interface ComputedCourse {
+  inputs: CourseInputs;
+  results: CourseResults;
+}
+
+interface SaveStep {
+  state: RecomputeState;
+  /** False while some students' changes are left for the next commit. */
+  isComplete: boolean;
+}
 
 /** One recompute of one course. */
 export interface RecomputeRun {
@@ -26,7 +46,7 @@ export interface RecomputeRun {
   /** Rewrites every result, also those whose digest says that they are unchanged. */
   isRebuild: boolean;
   /** Null when the course has been deleted. */
-  computed: { inputs: CourseInputs; results: CourseResults } | null;
+  computed: ComputedCourse | null;
 }
 
 function invalidateDigests(state: RecomputeState): RecomputeState {
@@ -62,23 +82,54 @@ function deleteResults(writer: Writer, run: RecomputeRun, state: RecomputeState)
   };
 }
 
+/** Leaves the stored findings of `deferredIds` as they are. */
+function writeCourseFindings(
+  writer: Writer,
+  { institutionId, courseId }: RecomputeRun,
+  { inputs, results }: ComputedCourse,
+  { findingStates, deferredIds }: { findingStates: FindingStates; deferredIds: Set<string> },
+): FindingStates {
+  const deferredKeys = Object.keys(findingStates).filter((id) =>
+    deferredIds.has(getRecommendationTargetId(id)),
+  );
+  return {
+    ...pick(findingStates, deferredKeys),
+    ...writeFindings(
+      writer,
+      { institutionId, termId: inputs.course.termId, sourceId: courseId },
+      listCourseFindings(inputs, results).filter(({ target }) => !deferredIds.has(target.id)),
+      omit(findingStates, deferredKeys),
+    ),
+  };
+}
+
 function writeResults(
   writer: Writer,
-  { institutionId, courseId, now }: RecomputeRun,
-  { inputs, results }: NonNullable<RecomputeRun['computed']>,
+  run: RecomputeRun,
+  computed: ComputedCourse,
   state: RecomputeState,
-): RecomputeState {
+): SaveStep {
+  const { institutionId, courseId, now } = run;
+  const { inputs, results } = computed;
   const { termId, programmeId } = inputs.course;
   const location = { institutionId, termId, courseId };
   const previous = state.stateByStudentId;
   const next: RecomputeState['stateByStudentId'] = {};
+  const deferredIds = new Set<string>();
+  let changedCount = 0;
 
   for (const student of results.students) {
     const { studentId } = student.enrolment;
-    const studentState = buildStudentState(student, inputs.settings, previous[studentId]);
+    const previousState = previous[studentId];
+    const studentState = buildStudentState(student, inputs.settings, previousState);
+    const isChanged = studentState.digest !== previousState?.digest;
+    if (isChanged && ++changedCount > MAX_STUDENTS_PER_COMMIT) {
+      deferredIds.add(studentId);
+      if (previousState) next[studentId] = previousState;
+      continue;
+    }
     next[studentId] = studentState;
-    if (studentState.digest !== previous[studentId]?.digest)
-      writeStudentResult(writer, location, student);
+    if (isChanged) writeStudentResult(writer, location, student);
   }
   for (const studentId of Object.keys(previous)) {
     if (!next[studentId]) deleteStudentResult(writer, location, studentId);
@@ -91,12 +142,12 @@ function writeResults(
     writer.set(getReference(path), { ...results.report, computedAt: now });
   }
 
-  const listChangedIds = (field: 'digest' | 'attendanceDigest'): string[] =>
+  const listChangedIds = (field: 'internalPct' | 'attendanceDigest'): string[] =>
     union(Object.keys(previous), Object.keys(next)).filter(
       (studentId) => previous[studentId]?.[field] !== next[studentId]?.[field],
     );
   const programmeTerm = { programmeId, termId };
-  return {
+  const nextState = {
     ...state,
     reportDigest,
     stateByStudentId: next,
@@ -104,35 +155,38 @@ function writeResults(
       ...state.programmeTerms.filter((entry) => !isEqual(entry, programmeTerm)),
       programmeTerm,
     ],
-    findingStates: writeFindings(
-      writer,
-      { institutionId, termId, sourceId: courseId },
-      listCourseFindings(inputs, results),
-      state.findingStates,
-    ),
+    findingStates: writeCourseFindings(writer, run, computed, { ...state, deferredIds }),
     staleEligibility: {
       attendance: union(state.staleEligibility.attendance, listChangedIds('attendanceDigest')),
-      marks: union(state.staleEligibility.marks, listChangedIds('digest')),
+      marks: union(state.staleEligibility.marks, listChangedIds('internalPct')),
     },
   };
+  return { state: nextState, isComplete: deferredIds.size === 0 };
 }
 
-/**
- * Writes the course report, the students' entries and the findings in one commit. Returns null,
- * having written nothing, when results from newer sources are already stored.
- */
-export function saveCourseResults(run: RecomputeRun): Promise<RecomputeState | null> {
+function commitResults(run: RecomputeRun): Promise<SaveStep | null> {
   const statePath = recomputeStateCollection.getDocumentPath(run.institutionId, run.courseId);
   return getFirestore().runTransaction(async (transaction) => {
     const storedState = (await readDocument(transaction, statePath)) ?? INITIAL_RECOMPUTE_STATE;
     if (storedState.sourceReadTime > run.readTime) return null;
     const state = run.isRebuild ? invalidateDigests(storedState) : storedState;
-    const writtenState = run.computed
+    const step = run.computed
       ? writeResults(transaction, run, run.computed, state)
-      : deleteResults(transaction, run, state);
+      : { state: deleteResults(transaction, run, state), isComplete: true };
+    if (step.isComplete) writeOfflineCourse(transaction, run, run.computed?.inputs ?? null);
     // Advances even when no result changed: a mark can go 5, 8, 5 with the run for 8 arriving last.
-    const nextState = { ...writtenState, sourceReadTime: run.readTime };
+    const nextState = { ...step.state, sourceReadTime: run.readTime };
     transaction.set(getReference(statePath), nextState);
-    return nextState;
+    return { ...step, state: nextState };
   });
+}
+
+/**
+ * Writes the course report, the students' entries and the findings: in one commit, unless very many
+ * students changed. Returns null, and stops, when results from newer sources are already stored.
+ */
+export async function saveCourseResults(run: RecomputeRun): Promise<RecomputeState | null> {
+  const step = await commitResults(run);
+  if (!step) return null;
+  return step.isComplete ? step.state : saveCourseResults({ ...run, isRebuild: false });
 }

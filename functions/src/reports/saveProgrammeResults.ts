@@ -17,6 +17,7 @@ import {
 import { isEqual, omit } from 'es-toolkit';
 import { FieldPath, FieldValue, getFirestore } from 'firebase-admin/firestore';
 
+import { runInQueue } from '../commands/runInQueue';
 import { getReference, readDocument, type Writer } from '../database';
 import {
   type FindingStates,
@@ -67,8 +68,7 @@ function writeInstitutionEntry(
   );
 }
 
-/** Replaces the course's entry in one programme report, or removes it if the course is not there. */
-export function saveProgrammeResults(
+function commitProgrammeResults(
   { institutionId, courseId, readTime, isRebuild, computed }: RecomputeRun,
   { programmeId, termId }: ProgrammeTerm,
 ): Promise<void> {
@@ -117,5 +117,16 @@ export function saveProgrammeResults(
       }
     },
     { maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT },
+  );
+}
+
+/** Replaces the course's entry in one programme report, or removes it if the course is not there. */
+export function saveProgrammeResults(
+  run: RecomputeRun,
+  programmeTerm: ProgrammeTerm,
+): Promise<void> {
+  const reportId = getProgrammeReportId(programmeTerm.termId, programmeTerm.programmeId);
+  return runInQueue(`${run.institutionId}/${reportId}`, () =>
+    commitProgrammeResults(run, programmeTerm),
   );
 }

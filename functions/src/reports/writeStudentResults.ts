@@ -24,7 +24,14 @@ export function buildStudentState(
     .map(({ assessmentId }) => assessmentId);
   return {
     digest: getDigest([name, rollNumber, result]),
-    attendanceDigest: getDigest([result.attendance, minAttendancePct, section, programmeId]),
+    attendanceDigest: getDigest([
+      result.code,
+      result.attendance,
+      minAttendancePct,
+      section,
+      programmeId,
+    ]),
+    internalPct: result.internalPct,
     announcedAssessmentIds: union(previousState?.announcedAssessmentIds ?? [], completedIds),
   };
 }

@@ -7,10 +7,11 @@ import { useFacultyCourses } from '../../hooks/useCourseData';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useReadStore } from '../../hooks/useReadStore';
+import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useSyncQueue } from '../../hooks/useSyncQueue';
-import { describeCourse, describeCoursePlan, describeCourseRoster } from '../../services/courses';
 import { describeCourseLeave } from '../../services/leave';
+import { prefetchCourse } from '../../services/prefetchCourse';
 import { describeCourseRecords } from '../../services/studentRecords';
 import { listPendingRecords } from '../../store/syncQueueSelectors';
 
@@ -23,24 +24,18 @@ function TermPrefetch({ termId }: { termId: string }): null {
   const { institutionId, isModuleEnabled } = useSession();
   const hasLeave = isModuleEnabled('leave');
   const store = useReadStore();
+  const { firestore } = useServices().firebase;
   const { data: courses, cachedAt } = useFacultyCourses(termId);
   const isLive = useIsOnline() && cachedAt === null;
   const checkedAt = useNow(CHECK_INTERVAL_MS);
   useEffect(() => {
     if (!isLive) return;
-    const describers = [
-      describeCourse,
-      describeCoursePlan,
-      describeCourseRoster,
-      describeCourseRecords,
-      ...(hasLeave ? [describeCourseLeave] : []),
-    ];
-    for (const { id } of courses ?? []) {
-      for (const describe of describers) {
-        void store.prefetch(describe(institutionId, id), MAX_CACHE_AGE_MS);
-      }
+    for (const { id: courseId } of courses ?? []) {
+      void prefetchCourse(store, { firestore, institutionId, courseId }, MAX_CACHE_AGE_MS);
+      if (hasLeave)
+        void store.prefetch(describeCourseLeave(institutionId, courseId), MAX_CACHE_AGE_MS);
     }
-  }, [store, institutionId, courses, hasLeave, isLive, checkedAt]);
+  }, [store, firestore, institutionId, courses, hasLeave, isLive, checkedAt]);
   return null;
 }
 

@@ -89,8 +89,12 @@ export class ReadStore {
   }
 
   /** Stores a copy for offline use, unless the read is live or its copy is under `maxAgeMs` old. */
-  async prefetch(descriptor: ReadDescriptor, maxAgeMs: number): Promise<void> {
-    const { scope, cache, fetch } = this.options;
+  async prefetch(
+    descriptor: ReadDescriptor,
+    maxAgeMs: number,
+    fetch = this.options.fetch,
+  ): Promise<void> {
+    const { scope, cache } = this.options;
     const key = getReadKey(descriptor);
     const cacheKey = `${scope}.${key}`;
     const cachedRead = await cache.get(cacheKey);
