@@ -66,7 +66,7 @@ module.exports = defineConfig([
   },
   {
     // These run in Node, where Expo's inlining of variables does not apply.
-    files: ['functions/**', 'dev/functions/**'],
+    files: ['functions/**', 'dev/functions/**', 'dev/bench/**'],
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {

@@ -19,6 +19,7 @@ interface BackendOptions {
   /** This computer's address on the local network. Without it, everything binds to loopback. */
   lanHost?: string;
   watchesFunctions?: boolean;
+  functionsEntryPath?: string;
   onMail?: (mail: Mail) => void;
 }
 
@@ -29,6 +30,7 @@ interface BackendOptions {
 export async function startBackend({
   lanHost,
   watchesFunctions = false,
+  functionsEntryPath,
   onMail,
 }: BackendOptions = {}): Promise<{ exitCode: Promise<number> }> {
   requireProgram('firebase', 'Install the Firebase CLI: npm install --global firebase-tools');
@@ -50,7 +52,12 @@ export async function startBackend({
 
   console.log('Starting the Firebase emulators…');
   const linkHost = lanHost ?? LOOPBACK_HOST;
-  const emulators = await startFirebaseEmulators({ listenHost, linkHost, watchesFunctions });
+  const emulators = await startFirebaseEmulators({
+    listenHost,
+    linkHost,
+    watchesFunctions,
+    functionsEntryPath,
+  });
   writeFileSync(READY_MARKER_PATH, '');
   registerCleanup(() => rmSync(READY_MARKER_PATH, { force: true }));
   return emulators;

@@ -26,12 +26,14 @@ export interface FirebaseEmulatorOptions {
   listenHost: string;
   linkHost: string;
   watchesFunctions: boolean;
+  /** From the repository's root. */
+  functionsEntryPath?: string;
 }
 
-function getDevBundleOptions(): BuildOptions {
+function getDevBundleOptions(entryPath = 'dev/functions/index.ts'): BuildOptions {
   return {
     ...getBundleOptions(
-      path.join(ROOT_DIRECTORY, 'dev/functions/index.ts'),
+      path.join(ROOT_DIRECTORY, entryPath),
       path.join(ROOT_DIRECTORY, devConfig.functions.source),
     ),
     absWorkingDir: ROOT_DIRECTORY,
@@ -57,8 +59,11 @@ export async function waitForCurrentFunctions(): Promise<void> {
   });
 }
 
-async function buildFunctions(watchesFunctions: boolean): Promise<void> {
-  const options = getDevBundleOptions();
+async function buildFunctions({
+  watchesFunctions,
+  functionsEntryPath,
+}: FirebaseEmulatorOptions): Promise<void> {
+  const options = getDevBundleOptions(functionsEntryPath);
   options.plugins?.push({
     name: 'mark-reload',
     setup: ({ onStart }) => onStart(() => writeFileSync(RELOAD_MARKER_PATH, '')),
@@ -113,7 +118,7 @@ async function registerEmulatorKill(cli: ChildProcess): Promise<void> {
 export async function startFirebaseEmulators(
   options: FirebaseEmulatorOptions,
 ): Promise<{ exitCode: Promise<number> }> {
-  await buildFunctions(options.watchesFunctions);
+  await buildFunctions(options);
   const configPath = writeConfig(options.listenHost);
   const child = startProcess(
     'firebase',

@@ -1,3 +1,4 @@
+import * as firestoreReads from '@sopan/app/src/services/reads/firestoreReads';
 import { addCalendarDays } from '@sopan/domain/dates';
 import { buildTests } from '@sopan/domain/testing/courseBuilders';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -48,6 +49,21 @@ test('management’s Home compares the programme with last year', async () => {
   await renderApp(college.admin);
 
   expect(await screen.findByText('−3.00 since last year')).toBeOnTheScreen();
+});
+
+test('a warm start draws Home from the cache before any network reply', async () => {
+  const app = await renderApp(college.admin);
+  await screen.findByText('−3.00 since last year');
+  const listenToRead = jest.spyOn(firestoreReads, 'listenToRead').mockReturnValue(() => {});
+
+  try {
+    await app.restart();
+
+    expect(await screen.findByText('−3.00 since last year')).toBeOnTheScreen();
+    expect(listenToRead).toHaveBeenCalled();
+  } finally {
+    listenToRead.mockRestore();
+  }
 });
 
 test('the institution forecast lists the students at risk', async () => {

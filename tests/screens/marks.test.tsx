@@ -1,4 +1,3 @@
-import type { MarksRowProps } from '@sopan/app/src/screens/marks/MarksRow';
 import { studentRecordCollection } from '@sopan/domain/records/types';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
@@ -21,27 +20,16 @@ import {
   writeCells,
 } from '../support/courses';
 import { waitForDocument } from '../support/database';
+import { countKeypressRowRenders } from '../support/largeGrid';
 import { pressKeys } from '../support/marksGrid';
 import { fillField, pressButton, renderApp, type RenderedApp } from '../support/renderApp';
+import { getReportPaths } from '../support/reports';
 
-const mockRenderedStudentIds: string[] = [];
-
-// Counts every render of a row or of anything inside it, with React's own profiler.
-jest.mock('@sopan/app/src/screens/marks/MarksRow', () => {
-  const { Profiler } = jest.requireActual('react');
-  const rowModule = jest.requireActual('@sopan/app/src/screens/marks/MarksRow');
-  return {
-    ...rowModule,
-    MarksRow: (props: MarksRowProps) => (
-      <Profiler
-        id={props.row.enrolment.studentId}
-        onRender={(id: string) => mockRenderedStudentIds.push(id)}
-      >
-        <rowModule.MarksRow {...props} />
-      </Profiler>
-    ),
-  };
-});
+jest.mock('@sopan/app/src/screens/marks/MarksRow', () =>
+  jest
+    .requireActual('../support/rowRenders')
+    .profileRowModule(jest.requireActual('@sopan/app/src/screens/marks/MarksRow')),
+);
 
 let college: College;
 let course: CourseFixture;
@@ -133,27 +121,7 @@ describe('entry', () => {
   });
 
   test('a key press renders at most 2 rows of 500 students × 60 items', async () => {
-    const items = range(60).map((index) => buildItem(`q${index}`));
-    const enrolments = range(500).map((index) => ({
-      ...buildEnrolment(college.student),
-      studentId: `student${index}`,
-      rollNumber: `R${index}`,
-    }));
-    const assessments = [buildAssessment({ id: 'midterm', items })];
-    course = await createCourse(college, { enrolments, assessments });
-    await openGrid();
-    app.setOnline(false);
-    await screen.findByText(/^Offline/);
-    pressKeys('Next moves across');
-
-    const rowRenderCounts = ['7', 'Next', '1', '2', 'Delete', 'Blank', 'Absent', 'Undo'].map(
-      (keyName) => {
-        mockRenderedStudentIds.length = 0;
-        pressKeys(keyName);
-        return mockRenderedStudentIds.length;
-      },
-    );
-    expect(rowRenderCounts).toEqual([1, 2, 1, 1, 1, 1, 2, 2]);
+    expect(await countKeypressRowRenders()).toEqual([1, 2, 1, 1, 1, 1, 2, 2]);
   });
 });
 
@@ -196,6 +164,10 @@ describe('offline', () => {
 
   test('a course that was never opened takes marks after an offline restart', async () => {
     await writeCells(course, { [college.student.id]: { q1: 4 } });
+    await waitForDocument(
+      getReportPaths(college, course.id).course,
+      ({ students }) => students[0]?.scorePct === 40,
+    );
     app = await renderApp(college.faculty);
     // The course, its plan, roster, records and leave.
     await waitFor(() => expect(countCachedCourseReads()).toBe(5));
