@@ -11,7 +11,6 @@ import { registerCleanup, UsageError } from '../processes/runScript';
 import { LOOPBACK_HOST, type PortName, PORTS } from './addresses';
 import { startFirebaseEmulators, waitForCurrentFunctions } from './firebaseEmulators';
 import { createMailSink, recordMail } from './mailSink';
-import { generateRulesFile } from './rulesFile';
 
 const READY_MARKER_PATH = path.join(STATE_DIRECTORY, 'ready');
 
@@ -39,7 +38,6 @@ export async function startBackend({
 
   rmSync(STATE_DIRECTORY, { recursive: true, force: true });
   mkdirSync(STATE_DIRECTORY, { recursive: true });
-  generateRulesFile();
 
   const listenHost = lanHost ? '0.0.0.0' : LOOPBACK_HOST;
   const mailSink = createMailSink((mail) => {
@@ -67,12 +65,11 @@ async function isBackendRunning(): Promise<boolean> {
   return existsSync(READY_MARKER_PATH) && isPortInUse(PORTS.hub);
 }
 
-/** Waits until the running backend serves the current rules and functions. */
+/** Waits until the running backend serves the current functions. */
 export async function requireRunningBackend(): Promise<void> {
   if (!(await isBackendRunning())) {
     throw new UsageError('Start the emulators first, with "npm run dev" or "npm run emulators".');
   }
-  generateRulesFile();
   await waitForCurrentFunctions();
 }
 

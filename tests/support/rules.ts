@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { type Firestore, setLogLevel } from 'firebase/firestore';
 
-import { generateRulesFile } from '../../dev/emulators/rulesFile';
+import { ROOT_DIRECTORY } from '../../dev/directories';
 
 export { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
@@ -13,7 +16,7 @@ beforeAll(async () => {
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
     projectId: process.env.SOPAN_PROJECT_ID,
-    firestore: { rules: generateRulesFile() },
+    firestore: { rules: readFileSync(path.join(ROOT_DIRECTORY, 'firestore.rules'), 'utf8') },
   });
 });
 
