@@ -15,6 +15,7 @@ export const EQUALITY_ONLY_FIELD_PATHS = [
   'recipient.id',
   'role',
   'status',
+  'targetRole',
   'termId',
 ];
 
