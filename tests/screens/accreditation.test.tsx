@@ -26,7 +26,7 @@ beforeAll(async () => {
 test('an admin sees the completeness, generates a pack and shares its PDF', async () => {
   const app = await renderApp(college.admin);
   await app.navigate('Accreditation');
-  expect(await screen.findByLabelText('Mappings done: 0 of 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Mappings done: Not yet')).toBeOnTheScreen();
 
   await pressButton('Generate PDF and CSV');
   await pressButton(`Save or share the PDF of ${college.term.name}`);

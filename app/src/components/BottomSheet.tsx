@@ -70,7 +70,7 @@ function SheetContent({
         ]}
       >
         <View style={[styles.handle, { backgroundColor: colors.border }]} />
-        <Row style={styles.header}>
+        <Row style={[styles.header, Boolean(subtitle) && styles.headerWithSubtitle]}>
           <Stack fills gap={2}>
             <Text variant="section" role="heading">
               {title}
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, marginTop: spacing.sm },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  headerWithSubtitle: { paddingBottom: spacing.md },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

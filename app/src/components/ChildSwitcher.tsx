@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useSession } from '../hooks/useSession';
 import { selectChild } from '../store/sessionSlice';
 import { useAppDispatch } from '../store/store';
-import { FilterChips } from './Chip';
+import { ChipGroup } from './Chip';
 import { EmptyState } from './EmptyState';
 
 /** Sets the session's student. Renders nothing for anyone without linked children. */
@@ -12,7 +12,7 @@ export function ChildSwitcher(): ReactElement | null {
   const { membership, studentId } = useSession();
   if (studentId === null || membership.linkedStudents.length === 0) return null;
   return (
-    <FilterChips
+    <ChipGroup
       options={membership.linkedStudents.map(({ id, name }) => ({
         value: id,
         label: name,

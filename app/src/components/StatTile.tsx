@@ -1,3 +1,4 @@
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -30,12 +31,13 @@ export function StatTile({
   children,
   onPress,
 }: StatTileProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Card onPress={onPress} gap={spacing.sm} style={styles.tile}>
       {children ?? (
         <Row wraps justify="space-between">
           {icon && <IconTile icon={icon} tone={tone} />}
-          <Text variant="figure">{value}</Text>
+          <Text variant={isNarrow ? 'section' : 'figure'}>{value}</Text>
         </Row>
       )}
       <Stack gap={2}>

@@ -18,7 +18,7 @@ export const scenes: Scene[] = [
   { ...PACK, name: 'pack' },
   { ...PACK, name: 'pack-period', steps: pressButton(/^Term or batch/) },
   { ...PACK, name: 'pack-empty', login: 'newadmin' },
-  { ...PACK, name: 'packs', finalRoute: 'Packs', steps: pressButton('Earlier packs') },
+  { ...PACK, name: 'packs', finalRoute: 'Packs', steps: pressButton('Generated packs') },
   { ...SURVEYS, name: 'surveys' },
   { ...SURVEYS, name: 'survey-form', steps: pressButton(/Exit survey/) },
   {

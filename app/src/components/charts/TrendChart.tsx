@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import type { Tone } from '../../theme/colors';
 import { useColors } from '../../theme/ThemeProvider';
-import { fontFamilies } from '../../theme/tokens';
 import { Text } from '../Text';
 import type { ChartPoint } from './ProjectionChart';
 import { useChartWidth } from './useChartWidth';
 
-/** The chart's own value labels are placed differently on each platform, so these are overlaid. */
+/** The library's labels vary by platform and grow with the text size, so these are overlaid. */
 const VALUE_LABEL_OFFSET = 17;
 /** Room above the highest point for its label, as a share of the scale. */
 const HEADROOM_FACTOR = 1.25;
@@ -47,7 +46,7 @@ export function TrendChart({
       <LineChart
         // The library starts its animation timers even without `isAnimated`, and never clears them.
         animationDuration={0}
-        data={points}
+        data={points.map(({ value }) => ({ value }))}
         width={width}
         height={height}
         maxValue={scaleMax}
@@ -69,12 +68,19 @@ export function TrendChart({
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisColor={colors.border}
-        xAxisLabelTextStyle={{
-          color: colors.textSecondary,
-          fontFamily: fontFamilies.regular,
-          fontSize: 11,
-        }}
       />
+      {points.map(({ label }, index) => (
+        <Text
+          key={index}
+          variant="caption"
+          align="center"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={[styles.axisLabel, { left: index * step, width: step }]}
+        >
+          {label}
+        </Text>
+      ))}
       {points.map(({ value }, index) => (
         <Text
           key={index}
@@ -96,3 +102,5 @@ export function TrendChart({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ axisLabel: { position: 'absolute', bottom: 0, fontSize: 11 } });

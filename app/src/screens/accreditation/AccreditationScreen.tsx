@@ -8,7 +8,6 @@ import { type ReactElement, useState } from 'react';
 
 import { Dropdown } from '../../components/DropdownPill';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/ReadStates';
 import { Screen } from '../../components/Screen';
@@ -109,7 +108,6 @@ function ProgrammePack({
       title={TITLE}
       subtitle={name}
       isScrollable={false}
-      actions={<IconButton icon="time-outline" label="Earlier packs" onPress={openPacks} />}
       toolbar={
         <Row>
           <Dropdown

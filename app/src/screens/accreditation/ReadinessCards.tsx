@@ -24,6 +24,11 @@ function describeGaps({ gaps, courseCount }: Readiness): string {
   return `${formatCount(gaps.length, 'gap')}${extent}. ${subject} opens where you can close it.`;
 }
 
+function describeProgress(completeCount: number, courseCount: number): string {
+  if (courseCount > 1) return `${completeCount} of ${courseCount}`;
+  return completeCount === courseCount ? 'Done' : 'Not yet';
+}
+
 export function ReadinessCards({ readiness }: { readiness: Readiness }): ReactElement {
   const { completePct, criteria, courseCount } = readiness;
   return (
@@ -36,7 +41,7 @@ export function ReadinessCards({ readiness }: { readiness: Readiness }): ReactEl
       <Card gap={spacing.lg}>
         {criteria.map(({ criterion, completeCount }) => {
           const label = CRITERION_LABELS[criterion];
-          const countText = `${completeCount} of ${courseCount}`;
+          const countText = describeProgress(completeCount, courseCount);
           return (
             <Stack
               key={criterion}

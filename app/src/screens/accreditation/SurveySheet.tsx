@@ -1,3 +1,5 @@
+import { TileRow } from '../../components/StatTile';
+import { chunk } from 'es-toolkit';
 import { formatBatch } from '@sopan/domain/accreditation/scopes';
 import {
   type OutcomeSurvey,
@@ -79,18 +81,24 @@ export function SurveySheet({
         label="Batch"
         options={[{ value: null, label: 'No particular batch' }, ...batchOptions]}
       />
-      <NumberField control={control} name="responseCount" label="Responses" />
-      <NumberField control={control} name="maxRating" label="Rated out of" />
+      <TileRow>
+        <NumberField control={control} name="responseCount" label="Responses" />
+        <NumberField control={control} name="maxRating" label="Rated out of" />
+      </TileRow>
       <SectionHeader title="Average rating" subtitle="Leave out what the survey did not ask." />
-      {programme.outcomes.map(({ id, code, statement }) => (
-        <NumberField
-          key={id}
-          control={control}
-          name={`averageByPoId.${id}`}
-          label={code}
-          hint={statement}
-          isDecimal
-        />
+      {chunk(programme.outcomes, 2).map((pair, index) => (
+        <TileRow key={index}>
+          {pair.map(({ id, code, statement }) => (
+            <NumberField
+              key={id}
+              control={control}
+              name={`averageByPoId.${id}`}
+              label={code}
+              hint={statement}
+              isDecimal
+            />
+          ))}
+        </TileRow>
       ))}
       {survey && (
         <DeleteButton

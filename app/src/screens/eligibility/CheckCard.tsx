@@ -1,3 +1,4 @@
+import { formatCount } from '@sopan/domain/text';
 import {
   describeCheck,
   describeFigure,
@@ -37,7 +38,7 @@ function FigureBars({
         <Text weight="semibold">{describeFigure(figure, minimumPct)}</Text>
         <Text variant="secondary">
           {figure.attendance
-            ? `${figure.attendance.presentCount} of ${figure.attendance.sessionCount} classes`
+            ? `${figure.attendance.presentCount} of ${formatCount(figure.attendance.sessionCount, 'class', 'classes')}`
             : CUSTOM_METRIC_LABELS[metric]}
         </Text>
       </Row>

@@ -1,3 +1,4 @@
+import { formatCount } from '@sopan/domain/text';
 import type { ApplicantAttendance } from '@sopan/domain/leave/commands';
 import { formatPercentage } from '@sopan/domain/numbers';
 import type { AttendanceTotal } from '@sopan/domain/reports/types';
@@ -26,7 +27,7 @@ function AttendanceChart({ courses, minAttendancePct }: ApplicantAttendance): Re
   return (
     <ChartCard
       title={`Attendance of ${formatAttendance(total)} ${finding} the minimum`}
-      subtitle={`${total.presentCount} of ${total.sessionCount} classes · the minimum is ${minAttendancePct}%`}
+      subtitle={`${total.presentCount} of ${formatCount(total.sessionCount, 'class', 'classes')} · the minimum is ${minAttendancePct}%`}
     >
       <TargetBars
         bars={courses.map(({ code, attendance }) => ({

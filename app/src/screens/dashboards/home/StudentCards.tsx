@@ -40,16 +40,15 @@ export function CreativeQuotientCard(): ReactElement | null {
 }
 
 export function StudentProfileRow(): ReactElement {
-  const { student } = useSession();
+  const { role, student } = useSession();
   const navigation = useAppNavigation();
+  const possessive = role === 'student' ? 'Your' : `${student?.name}’s`;
   return (
     <ListRow
       icon="ribbon"
       title="Student profile"
       subtitle={
-        student
-          ? `${student.name}’s strengths and areas to improve`
-          : 'No child is linked to you yet'
+        student ? `${possessive} strengths and areas to improve` : 'No child is linked to you yet'
       }
       onPress={
         student ? () => navigation.navigate('StudentProfile', { studentId: student.id }) : undefined

@@ -1,3 +1,4 @@
+import { formatCount } from '@sopan/domain/text';
 import { formatPercentage } from '@sopan/domain/numbers';
 import { isAtRisk } from '@sopan/domain/prediction';
 import {
@@ -126,7 +127,7 @@ export function TermProfile({ studentId, termId, summary }: TermProfileProps): R
             title="Attendance"
             subtitle={
               attendance.sessionCount > 0
-                ? `${attendance.presentCount} of ${attendance.sessionCount} classes`
+                ? `${attendance.presentCount} of ${formatCount(attendance.sessionCount, 'class', 'classes')}`
                 : 'No classes yet'
             }
           >
