@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useColors } from '../theme/ThemeProvider';
-import { spacing } from '../theme/tokens';
+import { spacing, TITLE_BAR_HEIGHT } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -98,7 +98,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 60,
+    minHeight: TITLE_BAR_HEIGHT,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,

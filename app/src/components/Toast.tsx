@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/ThemeProvider';
-import { radii, spacing } from '../theme/tokens';
+import { radii, spacing, TITLE_BAR_HEIGHT } from '../theme/tokens';
 import { TONE_ICONS } from './Banner';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -15,12 +15,12 @@ export interface ToastContent {
   tone: Tone;
 }
 
-/** At the top, where neither the keyboard nor a footer can be in its way. */
+/** Below the title bar, clear of the back button, the keyboard and a footer. */
 export function Toast({ message, tone }: ToastContent): ReactElement {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.frame, { top: top + spacing.sm }]}>
+    <View style={[styles.frame, { top: top + TITLE_BAR_HEIGHT + spacing.xs }]}>
       <Row gap={10} style={[styles.toast, { backgroundColor: colors.text }]}>
         <Icon name={TONE_ICONS[tone]} color={colors[tone].fill} />
         <Text weight="semibold" style={[styles.message, { color: colors.surface }]}>

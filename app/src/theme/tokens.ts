@@ -4,6 +4,8 @@ export const radii = { input: 12, button: 14, card: 16, hero: 20, sheet: 24, pil
 
 export const MIN_TARGET_SIZE = 44;
 
+export const TITLE_BAR_HEIGHT = 60;
+
 export const fontFamilies = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
