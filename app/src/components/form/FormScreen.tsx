@@ -8,12 +8,13 @@ import { FormFooter, type FormFooterProps } from './FormStatus';
 import { useDiscardGuard } from './useDiscardGuard';
 
 type FormScreenProps<Values extends FieldValues> = FormFooterProps<Values> &
-  Omit<ScreenProps, 'footer' | 'isScrollable'>;
+  Omit<ScreenProps, 'isScrollable'>;
 
 export function FormScreen<Values extends FieldValues>({
   form,
   submitLabel,
   isDestructive,
+  footer,
   children,
   ...screenProps
 }: FormScreenProps<Values>): ReactElement {
@@ -23,7 +24,12 @@ export function FormScreen<Values extends FieldValues>({
       isSurface
       banner={null}
       {...screenProps}
-      footer={<FormFooter form={form} submitLabel={submitLabel} isDestructive={isDestructive} />}
+      footer={
+        <>
+          {footer}
+          <FormFooter form={form} submitLabel={submitLabel} isDestructive={isDestructive} />
+        </>
+      }
     >
       <Stack gap={spacing.lg}>{children}</Stack>
     </Screen>

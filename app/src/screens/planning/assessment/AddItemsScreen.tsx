@@ -110,6 +110,24 @@ function AddItemsForm({ plan, assessment }: AssessmentData): ReactElement {
     );
   }
 
+  const appendButtons = lastItem && canAdd && (
+    <Row wraps>
+      <Button
+        isPill
+        variant="tinted"
+        icon="add"
+        label="Next question"
+        onPress={() => appendItem(lastItem, getNextQuestionLabel(lastItem.label))}
+      />
+      <Button
+        isPill
+        variant="tinted"
+        icon="return-down-forward"
+        label="Sub-part"
+        onPress={() => appendSubPart(lastItem)}
+      />
+    </Row>
+  );
   return (
     <FormScreen
       title="Add questions"
@@ -117,27 +135,10 @@ function AddItemsForm({ plan, assessment }: AssessmentData): ReactElement {
       isSurface={false}
       scrollRef={scrollRef}
       form={form}
+      footer={appendButtons}
       submitLabel={`Save ${formatCount(items.length, 'question')}`}
     >
       <Stack gap={spacing.sm}>{fields.map(({ id }, index) => renderItem(id, index))}</Stack>
-      {lastItem && canAdd && (
-        <Row wraps>
-          <Button
-            isPill
-            variant="tinted"
-            icon="add"
-            label="Next question"
-            onPress={() => appendItem(lastItem, getNextQuestionLabel(lastItem.label))}
-          />
-          <Button
-            isPill
-            variant="tinted"
-            icon="return-down-forward"
-            label="Sub-part"
-            onPress={() => appendSubPart(lastItem)}
-          />
-        </Row>
-      )}
     </FormScreen>
   );
 }
