@@ -258,3 +258,20 @@ test('an admin adds a term, closes it and reopens it with a reason', async () =>
   await pressButton('Reopen term');
   expect(await screen.findByText('Results are up to date')).toBeOnTheScreen();
 });
+
+test('a closed term leads to the next term and its rollover', async () => {
+  const college = await createCollege();
+  const termId = college.term.id;
+  await runCommand(college.admin, 'closeTerm', { termId });
+  const app = await renderApp(college.admin);
+  await app.navigate('TermDetail', { termId });
+  await pressButton(/Add the next term/);
+  await fillField('Name', 'Even');
+  await pressButton('First day');
+  await app.selectDate(addCalendarDays(college.term.endDate, 10));
+  await pressButton('Last day');
+  await app.selectDate(addCalendarDays(college.term.endDate, 130));
+  await pressButton('Save term');
+  await pressButton(/Copy courses into Even/);
+  expect(await screen.findByText('Into Even')).toBeOnTheScreen();
+});

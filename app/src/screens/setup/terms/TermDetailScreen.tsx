@@ -20,6 +20,7 @@ import { describeCourseCount } from '../../../services/setup';
 import { JOB_TITLES } from '../college/UnfinishedJobs';
 import { useConfirmDeletion } from '../useConfirmDeletion';
 import { ClosedTermDetails } from './ClosedTermDetails';
+import { NextTermRow } from './NextTermRow';
 import { ReopenTermSheet } from './ReopenSheets';
 import { TermCardContent } from './TermCardContent';
 import { TermSheet } from './TermSheet';
@@ -34,7 +35,7 @@ function TermDetail({ term }: { term: Term }): ReactElement {
   const closeTerm = useCommand('closeTerm', { successMessage: `${name} closed` });
   const previewDeletion = useCommand('previewTermDeletion');
   const deleteTerm = useCommand('deleteTerm', { successMessage: `${name} deleted` });
-  const [openSheet, setOpenSheet] = useState<'edit' | 'reopen' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'add' | 'edit' | 'reopen' | null>(null);
   const [recomputeJobId, setRecomputeJobId] = useState<string | null>(null);
   const isOpen = term.status === 'open';
 
@@ -80,13 +81,15 @@ function TermDetail({ term }: { term: Term }): ReactElement {
       }
       footer={
         isOpen ? (
-          <Button
-            label="Close this term"
-            icon="lock-closed"
-            variant="tinted"
-            isLoading={closeTerm.isPending}
-            onPress={() => void requestClosing()}
-          />
+          term.startDate <= today && (
+            <Button
+              label="Close this term"
+              icon="lock-closed"
+              variant="tinted"
+              isLoading={closeTerm.isPending}
+              onPress={() => void requestClosing()}
+            />
+          )
         ) : (
           <Button
             label="Reopen this term"
@@ -136,10 +139,12 @@ function TermDetail({ term }: { term: Term }): ReactElement {
             onPress={() => navigation.navigate('CourseImport', { termId })}
           />
         )}
+        {!isOpen && <NextTermRow closedTerm={term} onAddTerm={() => setOpenSheet('add')} />}
       </RowGroup>
       {frozenSettings && (
         <ClosedTermDetails settings={frozenSettings} reopenedCourseIds={term.reopenedCourseIds} />
       )}
+      {openSheet === 'add' && <TermSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'edit' && <TermSheet term={term} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'reopen' && (
         <ReopenTermSheet
