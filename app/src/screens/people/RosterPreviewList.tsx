@@ -99,7 +99,7 @@ export function RosterPreviewList({
             </Card>
           )}
           <ChipGroup
-            options={REVIEW_ORDER.map((value) => ({
+            options={REVIEW_ORDER.filter(countRows).map((value) => ({
               value,
               label: `${STATUS_STYLES[value].label} ${countRows(value)}`,
             }))}
