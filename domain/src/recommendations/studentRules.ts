@@ -85,7 +85,7 @@ export const findRiskOfFailing: StudentRule = (definition, student) => {
   return [
     {
       ...identifyFinding(definition, student, 'atRisk'),
-      evidence: `Projected to end ${title} at ${projection}, from ${countedCount} assessments.`,
+      evidence: `The forecast for ${title} is ${projection}, from ${countedCount} assessments.`,
       shortfall: AT_RISK_PCT - prediction.projectedPct,
       studentText: {
         title: `${title} is heading below ${AT_RISK_PCT}%`,
@@ -114,7 +114,7 @@ export const findLowAttendance: StudentRule = (definition, student) => {
   return [
     {
       ...identifyFinding(definition, student, 'lowAttendance', { kind: 'attendance' }),
-      evidence: `Attended ${attendance.presentCount} of ${attendance.sessionCount} classes of ${title} (${formatPercentage(attendancePct, [minAttendancePct])}). The minimum is ${minAttendancePct}%.`,
+      evidence: `Attended ${attendance.presentCount} of ${formatCount(attendance.sessionCount, 'class', 'classes')} of ${title} (${formatPercentage(attendancePct, [minAttendancePct])}). The minimum is ${minAttendancePct}%.`,
       shortfall: minAttendancePct - attendancePct,
       studentText: { title: `Attendance is short in ${title}`, nextStep: `Attend ${remedy}` },
       staffText: {
