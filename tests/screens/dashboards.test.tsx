@@ -100,6 +100,16 @@ test('a course shows its change from its earlier term', async () => {
   expect(await screen.findByText('Down 3.00 since Last year')).toBeOnTheScreen();
 });
 
+test('the term filter shows an earlier term’s marks distribution', async () => {
+  await (await renderApp(college.admin)).openTab('Dashboards');
+  await screen.findByText('Marks peak at 30–40%');
+
+  await pressButton(/^Term: /);
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Last year/ }));
+
+  expect(await screen.findByText('Marks peak at 80–90%')).toBeOnTheScreen();
+});
+
 test('a student sees what a chosen target needs', async () => {
   await (await renderApp(college.student)).openTab('Dashboards');
   await openView('Forecast');

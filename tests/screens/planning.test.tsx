@@ -1,8 +1,15 @@
 import { buildLinkPath } from '@sopan/domain/links';
+import { buildXlsx } from '@sopan/functions/files/writeTables';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { type College, createCollege } from '../support/college';
-import { buildAssessment, buildOutcome, createCourse, writeCells } from '../support/courses';
+import {
+  buildAssessment,
+  buildItem,
+  buildOutcome,
+  createCourse,
+  writeCells,
+} from '../support/courses';
 import { readMarks, readPlan } from '../support/planning';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 
@@ -74,6 +81,55 @@ describe('planning a course', () => {
       { label: 'Q1b', maxMarks: 5, bloomLevel: 6, coIds: ['co2'] },
       { label: 'Q2', maxMarks: 10, bloomLevel: 6, coIds: ['co2', 'co1'] },
     ]);
+  });
+
+  test('joins two sub-parts into one option of a choice', async () => {
+    const items = ['q1a', 'q1b', 'q1c'].map((id) => buildItem(id));
+    const course = await createCourse(college, {
+      assessments: [buildAssessment({ id: 'midterm', items })],
+    });
+    const app = await renderApp(college.faculty);
+    await app.navigate('AssessmentDetail', { courseId: course.id, assessmentId: 'midterm' });
+    await pressButton(/Add a choice/);
+    await pressButton('Single sub-parts');
+    for (const label of [/Q1a/i, /Q1b/i, /Q1c/i]) await toggleCheckbox(label);
+    await pressButton(/Join Q1b/i);
+    await pressButton('Save choice');
+    await screen.findByText('Choice saved');
+    expect((await readPlan(course)).assessments[0]?.choiceGroups).toMatchObject([
+      { bestCount: 1, questions: [{ itemIds: ['q1a', 'q1b'] }, { itemIds: ['q1c'] }] },
+    ]);
+  });
+
+  test('each entry of the course menu opens its screen', async () => {
+    const course = await createCourse(college);
+    const app = await renderApp(college.faculty);
+    await app.navigate('CourseDetail', { courseId: course.id });
+    for (const [entryName, expectedText] of [
+      [/Feedback results/, 'Not enough responses'],
+      [/Rate students' skills/, '4 students to rate'],
+      [/Post a notice/, 'Goes to its students and their parents.'],
+      [/Course file/, 'Outcomes defined'],
+      [/Copy this plan/, 'Copy to'],
+    ] as const) {
+      await pressButton('More options');
+      await pressButton(entryName);
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+      app.goBack();
+    }
+  });
+
+  test('keeps an outcome that was typed offline, and saves it on reconnect', async () => {
+    const course = await createCourse(college, { outcomes: [], assessments: [] });
+    const app = await renderApp(college.faculty);
+    await app.navigate('CourseDetail', { courseId: course.id });
+    await pressButton('Add an outcome');
+    app.setOnline(false);
+    await fillField('Students will be able to', 'Compare algorithms');
+    await screen.findByText('Saving needs a connection. What you typed stays here.');
+    app.setOnline(true);
+    await pressButton('Save outcome');
+    expect(await screen.findByRole('button', { name: /Compare algorithms/ })).toBeOnTheScreen();
   });
 
   test('shares one weight between a test and its retest', async () => {
@@ -228,6 +284,31 @@ describe('importing marks', () => {
       { label: 'Q1', maxMarks: 5, coIds: ['co1'], bloomLevel: 3 },
       { label: 'Q2', maxMarks: 8, coIds: [outcomes[1]?.id], bloomLevel: 3 },
     ]);
+  });
+
+  test('imports the worksheet that the user picks', async () => {
+    const course = await createCourse(college);
+    const app = await renderApp(college.faculty);
+    await app.navigate('MarksImport', { courseId: course.id, assessmentId: 'midterm' });
+    const headings = ['USN', 'Q1', 'Q2'];
+    const workbook = await buildXlsx([
+      { name: 'Midterm', rows: [headings, ['CS001', 1, 2]] },
+      { name: 'Revalued', rows: [headings, ['CS001', 8, 9]] },
+    ]);
+    app.queueFile('marks.xlsx', workbook);
+    await pressButton('Choose a file');
+    await pressButton('Revalued');
+    await pressButton('Import 2 marks');
+    await screen.findByText('2 marks imported');
+    expect(await readMarks(course, college.student.id)).toEqual({ q1: 8, q2: 9 });
+  });
+
+  test('previews the internal marks at the chosen scale', async () => {
+    const course = await createCourse(college);
+    await writeCells(course, { [college.student.id]: { q1: 9, q2: 7 } });
+    await (await renderApp(college.faculty)).navigate('InternalMarks', { courseId: course.id });
+    await fillField('Scale the total to', '50');
+    expect(await screen.findByText('40 of 50')).toBeOnTheScreen();
   });
 
   test('shares the exported sheet', async () => {

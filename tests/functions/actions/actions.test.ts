@@ -19,7 +19,9 @@ import { getRefusal, runCommand } from '../../support/commands';
 import { writeCells } from '../../support/courses';
 import { readStoredDocument, readStoredDocuments, waitForDocument } from '../../support/database';
 import { createTestDependencies } from '../../support/dependencies';
+import { readNotifications } from '../../support/notifications';
 import { createAtRiskCourse } from '../../support/reports';
+import { waitUntil } from '../../support/waitUntil';
 
 let college: College;
 let atRisk: Awaited<ReturnType<typeof createAtRiskCourse>>;
@@ -175,6 +177,16 @@ describe('an open action', () => {
       actionCommentCollection.getPath(college.institutionId, actionId),
     );
     expect(comments).toMatchObject([{ author: { id: college.parent.id }, body: 'We will help.' }]);
+  });
+
+  test('notifies the owner of a comment', async () => {
+    await runCommand(college.student, 'addActionComment', { actionId, body: 'Done four.' });
+
+    await waitUntil(async () =>
+      expect(await readNotifications(college.faculty)).toContainEqual(
+        expect.objectContaining({ title: 'New comment on an action' }),
+      ),
+    );
   });
 
   test('refuses a comment from someone who is not linked', async () => {
