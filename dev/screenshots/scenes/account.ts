@@ -1,8 +1,11 @@
+import { buildStateScenes } from '../buildStateScenes';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
   { name: 'privacy', login: 'student', route: 'PrivacyNotice' },
   { name: 'delete', login: 'student', route: 'DeleteAccount' },
+  { name: 'export-empty', login: 'newadmin', route: 'DataExport' },
+  ...buildStateScenes({ name: 'export', login: 'admin', route: 'DataExport' }),
   {
     name: 'export',
     login: 'admin',

@@ -85,4 +85,7 @@ export const scenes: Scene[] = [
   { name: 'import', login, route: 'RosterImport' },
   { name: 'import-preview', login, route: 'RosterImport', steps: previewRoster },
   { name: 'audit-log', login, route: 'AuditLog' },
+  { name: 'audit-log-empty', login: 'newadmin', route: 'AuditLog' },
+  { name: 'sections-empty', login: 'newadmin', route: 'Sections' },
+  { name: 'long-name', login, route: 'PersonDetail', params: { membershipId: 'cse-012' } },
 ];

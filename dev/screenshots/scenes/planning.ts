@@ -58,6 +58,7 @@ export const scenes: Scene[] = [
   ...buildStateScenes({ name: 'courses', login: 'student', tab: 'Courses' }),
   { name: 'courses-student', login: 'struggling', tab: 'Courses' },
   buildCourseScene('outcomes', 'outcomes'),
+  ...buildStateScenes(buildCourseScene('outcomes', 'outcomes')),
   buildCourseScene('outcome-in-use', 'outcomes', async (page) => {
     await pressButton(page, /^CO1.*questions/);
     await pressButton(page, 'Delete outcome');

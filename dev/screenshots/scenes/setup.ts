@@ -1,7 +1,6 @@
-import type { Page } from 'playwright-core';
-
 import { SEED_IDS } from '../../seed/ids';
 import { buildStateScenes } from '../buildStateScenes';
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
 const COURSE_FILE = [
@@ -17,12 +16,6 @@ const currentTerm = { termId: SEED_IDS.currentTerm };
 const pastTerm = { termId: SEED_IDS.pastTerm };
 const course = { courseId: SEED_IDS.labCourse };
 const programme = { programmeId: SEED_IDS.programme };
-
-function pressButtons(...names: string[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
 
 const adminScenes: Omit<Scene, 'login'>[] = [
   { name: 'college', tab: 'College' },
@@ -120,6 +113,14 @@ export const scenes: Scene[] = [
   { name: 'checklist', login: 'newadmin' },
   { name: 'empty-college', login: 'newadmin', tab: 'College' },
   { name: 'empty-programmes', login: 'newadmin', route: 'Programmes' },
+  { name: 'empty-terms', login: 'newadmin', route: 'Terms' },
+  { name: 'empty-courses', login: 'newadmin', route: 'CourseList' },
+  ...buildStateScenes({
+    name: 'course',
+    login: 'admin',
+    route: 'CourseAdministration',
+    params: course,
+  }),
   ...buildStateScenes({ name: 'courses', login: 'admin', route: 'CourseList' }),
   ...adminScenes.map((scene) => ({ ...scene, login: 'admin' })),
 ];
