@@ -77,6 +77,19 @@ module.exports = defineConfig([
     files: ['{app,domain,functions}/**'],
     rules: { 'no-restricted-globals': ['error', '__DEV__'] },
   },
+  {
+    files: ['app/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name=/^(View|Stack|Row|Card|HeroCard|Touchable|Screen)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'React Native renders a string only inside <Text>; a browser hides the error.',
+        },
+      ],
+    },
+  },
   restrictImports(
     ['domain/**'],
     [

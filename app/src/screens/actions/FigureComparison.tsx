@@ -63,7 +63,7 @@ export function FigureComparison({ actionId, openingFigure }: FigureComparisonPr
               <ChangeBadge change={getFigureChange(openingFigure, currentFigure)} />
             </Row>
           )}
-        </Stack>{' '}
+        </Stack>
       </Row>
     </Card>
   );
