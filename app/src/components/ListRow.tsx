@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
   row: { minHeight: MIN_TARGET_SIZE },
   body: { rowGap: spacing.xs },
   // The figure or badge moves below the text rather than squeezing it under this width.
-  crowdedText: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  crowdedText: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
   details: { marginTop: spacing.xs },
   value: { maxWidth: '45%' },
   label: { maxWidth: '60%' },

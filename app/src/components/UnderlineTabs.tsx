@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useColors } from '../theme/ThemeProvider';
@@ -19,8 +19,19 @@ export function UnderlineTabs<Value extends string>({
   onChange,
 }: UnderlineTabsProps<Value>): ReactElement {
   const colors = useColors();
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsetByValue, setOffsetByValue] = useState<Record<string, number>>({});
+  const selectedOffset = offsetByValue[value] ?? 0;
+  // Keeps the selected tab and the end of the one before it in view when the tabs overflow.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(selectedOffset - 2 * MIN_TARGET_SIZE, 0),
+      animated: false,
+    });
+  }, [selectedOffset]);
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -34,6 +45,9 @@ export function UnderlineTabs<Value extends string>({
             key={option.value}
             role="tab"
             aria-selected={isSelected}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsetByValue((offsets) => ({ ...offsets, [option.value]: layout.x }))
+            }
             onPress={() => onChange(option.value)}
             style={[styles.tab, { borderColor: isSelected ? colors.primary.text : colors.surface }]}
           >

@@ -18,7 +18,7 @@ const HOD_FACULTY_ID = 'faculty-2';
 const GIVEN_NAMES = (
   'Aditi Rohan Sneha Karthik Divya Farhan Ananya Nikhil Pooja Varun Ishita Manoj Zoya Pranav ' +
   'Harini Siddharth Nandini Tejas Ayesha Rahul Keerthana Abhishek Riya Gautam Shreya Daniel ' +
-  'Bhavana Yash Tanvi Sandeep Maria Venkatasubramanian Deepika Gurpreet Swathi Vishal Arjun'
+  'Bhavana Yash Tanvi Sandeep Maria Venkat Deepika Gurpreet Swathi Vishal Arjun'
 ).split(' ');
 const FAMILY_NAMES = (
   "Rao Shetty Iyer Reddy Nair Ahmed Kulkarni Patil Sharma Gowda Banerjee Pillai D'Souza Joshi " +

@@ -8,7 +8,6 @@ import {
 import { type ItemAverage, MAX_RATING } from '@sopan/domain/feedback/types';
 import { getPercentage } from '@sopan/domain/numbers';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { type TargetBar, TargetBars } from '../../components/charts/TargetBars';
@@ -17,11 +16,9 @@ import { Row, Stack } from '../../components/Stack';
 import { TileRow } from '../../components/StatTile';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
-
-/** In points at 100% text. Below it, a long item name breaks inside the word. */
-const MIN_TWO_COLUMN_WIDTH = 360;
 
 export function formatRatingChange(change: number): string {
   return `${change > 0 ? '+' : '−'}${Math.abs(change).toFixed(1)}`;
@@ -36,7 +33,7 @@ function buildBar(item: ItemAverage, previousItems: ItemAverage[]): TargetBar {
     valuePct: getPercentage(item.average, MAX_RATING),
     valueLabel: change === 0 ? rating : `${rating} (${formatRatingChange(change)})`,
     targetPct: (100 * MIN_SATISFACTORY_RATING) / MAX_RATING,
-    tone: isSatisfactory(item.average) ? 'primary' : 'warning',
+    tone: isSatisfactory(item.average) ? 'success' : 'warning',
   };
 }
 
@@ -82,8 +79,7 @@ function HighlightCard({ title, icon, tone, items }: HighlightCardProps): ReactE
 
 export function RatingHighlights({ summary }: { summary: RatingSummary }): ReactElement {
   const { strengths, improvementAreas } = summary;
-  const { width, fontScale } = useWindowDimensions();
-  const Layout = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? TileRow : Stack;
+  const Layout = useIsNarrow() ? Stack : TileRow;
   return (
     <Layout>
       <HighlightCard title="Strengths" icon="thumbs-up" tone="success" items={strengths} />
