@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useToast } from '../components/OverlayProvider';
 import { OFFLINE_FAILURE } from '../services/callables';
@@ -13,10 +13,26 @@ import { useReadStore } from './useReadStore';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 
+/**
+ * Counts are not live, and a new notification often means that one has changed: a leave request,
+ * a payment claim or an action. `newestAt` is null until the server has replied.
+ */
+function useRefreshOnNotification(newestAt: number | null): void {
+  const readStore = useReadStore();
+  const previousNewestAt = useRef<number | null>(null);
+  useEffect(() => {
+    if (newestAt === null) return;
+    if (newestAt > (previousNewestAt.current ?? newestAt)) readStore.refresh();
+    previousNewestAt.current = newestAt;
+  }, [newestAt, readStore]);
+}
+
 /** Two reads at any count. A count is not live, so the newest unread notification is its key. */
 export function useUnreadCount(): number {
   const { user } = useSession();
-  const newest = useQuery(describeUnreadNotifications(user.id, 1)).data?.[0];
+  const { data, cachedAt } = useQuery(describeUnreadNotifications(user.id, 1));
+  const newest = data?.[0];
+  useRefreshOnNotification(cachedAt === null ? (newest?.createdAt ?? 0) : null);
   const count = useCount(newest ? describeUnreadCount(user.id, newest.createdAt) : null);
   return newest ? Math.max(1, count.data ?? 1) : 0;
 }
