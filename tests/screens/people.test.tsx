@@ -31,7 +31,7 @@ test('an admin finds a student by roll number and changes their section', async 
   const app = await renderApp(college.admin);
   await app.navigate('People');
   await screen.findByText('Aditi Rao');
-  await fillField('Search name or roll number', 'cs002');
+  await fillField('Name or roll number', 'cs002');
   await waitUntil(() => screen.queryByText('Aditi Rao') === null);
   await pressButton(/Bharat Nair/);
   await pressButton('Edit details');

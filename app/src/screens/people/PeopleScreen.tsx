@@ -88,7 +88,7 @@ export function PeopleScreen({ route, navigation }: RouteProps<'People'>): React
         <SearchField
           value={typedText}
           onChangeText={setTypedText}
-          placeholder={role === 'student' ? 'Search name or roll number' : 'Search name'}
+          placeholder={role === 'student' ? 'Name or roll number' : 'Search name'}
         />
       }
       tabs={

@@ -18,6 +18,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useDocument, useOptionalDocument } from '../../hooks/useRead';
 import { useSession } from '../../hooks/useSession';
 import { type RouteProps, useAppNavigation } from '../../navigation/types';
@@ -161,11 +162,12 @@ function RemovedBanner({ person }: PersonProps): ReactElement {
 
 function PersonContent({ person }: PersonProps): ReactElement {
   const { name, role, rollNumber, status } = person;
+  const isNarrow = useIsNarrow();
   return (
     <>
       <HeroCard>
         <Row gap={spacing.lg}>
-          <Avatar name={name} size={60} />
+          {!isNarrow && <Avatar name={name} size={60} />}
           <Stack fills gap={spacing.xs}>
             <Text variant="section">{name}</Text>
             <Text variant="secondary">{compact([ROLE_LABELS[role], rollNumber]).join(' · ')}</Text>

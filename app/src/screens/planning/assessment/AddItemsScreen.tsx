@@ -16,6 +16,7 @@ import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Row, Stack } from '../../../components/Stack';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { type RouteProps, useAppNavigation } from '../../../navigation/types';
 import { spacing } from '../../../theme/tokens';
 import { describeItemTags, formatMarkCount } from '../planText';
@@ -25,6 +26,7 @@ import { ItemFieldset } from './ItemFieldset';
 
 function AddItemsForm({ plan, assessment }: AssessmentData): ReactElement {
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   const scrollRef = useRef<ScrollView>(null);
   const [openIndex, setOpenIndex] = useState(0);
   const lastStoredItem = assessment.items.at(-1);
@@ -115,14 +117,14 @@ function AddItemsForm({ plan, assessment }: AssessmentData): ReactElement {
       <Button
         isPill
         variant="tinted"
-        icon="add"
+        icon={isNarrow ? undefined : 'add'}
         label="Next question"
         onPress={() => appendItem(lastItem, getNextQuestionLabel(lastItem.label))}
       />
       <Button
         isPill
         variant="tinted"
-        icon="return-down-forward"
+        icon={isNarrow ? undefined : 'return-down-forward'}
         label="Sub-part"
         onPress={() => appendSubPart(lastItem)}
       />

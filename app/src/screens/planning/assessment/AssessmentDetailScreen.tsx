@@ -21,7 +21,7 @@ import { OverflowMenu } from '../../../components/OverflowMenu';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
-import { Row, Stack } from '../../../components/Stack';
+import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useSession } from '../../../hooks/useSession';
 import { type RouteProps, useAppNavigation } from '../../../navigation/types';
@@ -67,10 +67,8 @@ function EntryHero({
         }
       />
       <ProgressBar valuePct={getPercentage(enteredCount, studentCount)} />
-      <Row>
-        <Stack fills>
-          <Text variant="secondary">{`${formatMarkCount(getAssessmentMaxMarks(assessment))} · ${weightText}`}</Text>
-        </Stack>
+      <Row wraps justify="space-between">
+        <Text variant="secondary">{`${formatMarkCount(getAssessmentMaxMarks(assessment))} · ${weightText}`}</Text>
         <Button
           isPill
           label={canEnterMarks ? 'Enter marks' : 'View marks'}

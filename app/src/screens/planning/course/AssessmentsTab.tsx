@@ -20,7 +20,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { RowGroup } from '../../../components/RowGroup';
 import { ScrollBody } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Row, Stack } from '../../../components/Stack';
+import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAppNavigation } from '../../../navigation/types';
 import { ClosedTermBanner } from '../PlanBanners';
@@ -49,14 +49,12 @@ function WeightHero({ plan }: Pick<PlanData, 'plan'>): ReactElement {
         }
       />
       <ProgressBar valuePct={totalPct} />
-      <Row>
-        <Stack fills>
-          <Text variant="secondary">
-            {totalPct < MAX_TOTAL_WEIGHT_PCT
-              ? `${formatWeight(MAX_TOTAL_WEIGHT_PCT - totalPct)} still to plan`
-              : `Across ${formatCount(plan.assessments.length, 'assessment')}`}
-          </Text>
-        </Stack>
+      <Row wraps justify="space-between">
+        <Text variant="secondary">
+          {totalPct < MAX_TOTAL_WEIGHT_PCT
+            ? `${formatWeight(MAX_TOTAL_WEIGHT_PCT - totalPct)} still to plan`
+            : `Across ${formatCount(plan.assessments.length, 'assessment')}`}
+        </Text>
         <Button
           isPill
           label="View plan"

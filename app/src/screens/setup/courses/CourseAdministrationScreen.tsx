@@ -130,7 +130,7 @@ function CourseAdministration({ course, roster, term }: CourseAdministrationProp
             <SearchField
               value={searchText}
               onChangeText={setSearchText}
-              placeholder="Search name or roll number"
+              placeholder="Name or roll number"
             />
           )}
         </>
