@@ -47,7 +47,7 @@ function SummaryCard({ filter }: { filter: EligibilityFilter }): ReactElement {
       <Metric
         label="Eligible students"
         value={String(eligibleCount ?? '–')}
-        suffix={`of ${totalCount ?? '–'}`}
+        suffix={totalCount === undefined ? undefined : `of ${totalCount}`}
         trailing={
           <Button
             label="Rules"
@@ -146,6 +146,7 @@ function TermEligibility({
 }
 
 export function EligibilityListScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const [term, setTermId] = useSelectedTerm();
   if (term) return <TermEligibility term={term} onTermChange={setTermId} />;
   return (
@@ -153,7 +154,8 @@ export function EligibilityListScreen(): ReactElement {
       <EmptyState
         icon="calendar"
         title="No term yet"
-        message="Eligibility is decided per term. Add a term under College first."
+        message="Eligibility is decided for each term."
+        action={{ label: 'Add a term', icon: 'add', onPress: () => navigation.navigate('Terms') }}
       />
     </Screen>
   );
