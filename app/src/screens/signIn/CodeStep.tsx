@@ -5,7 +5,7 @@ import {
   verifyCodeSchema,
 } from '@sopan/domain/signIn/contract';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/form/FieldFrame';
@@ -50,6 +50,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   const { value, onChange, errorMessage } = useFormField(form.control, 'code');
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onChangeEmail();
       return true;
