@@ -66,10 +66,11 @@ test('a warm start draws Home from the cache before any network reply', async ()
   }
 });
 
-test('the institution forecast lists the students at risk', async () => {
-  await (await renderApp(college.admin)).openTab('Dashboards');
+test('management’s at-risk card opens the list of those students', async () => {
+  await renderApp(college.admin);
+  await screen.findByText('Heading below 40%');
 
-  await openView('Forecast');
+  await pressButton('Students at risk');
 
   expect(await screen.findByRole('button', { name: /Aditi Rao/ })).toHaveTextContent(/33%/);
 });
@@ -108,6 +109,12 @@ test('the term filter shows an earlier term’s marks distribution', async () =>
   fireEvent.press(await screen.findByRole('checkbox', { name: /Last year/ }));
 
   expect(await screen.findByText('Marks peak at 80–90%')).toBeOnTheScreen();
+});
+
+test('a PO without a mapping is shown as not mapped', async () => {
+  await (await renderApp(college.faculty)).openTab('Dashboards');
+
+  expect(await screen.findByText('Not mapped: PO2, PO3')).toBeOnTheScreen();
 });
 
 test('a student sees what a chosen target needs', async () => {

@@ -7,6 +7,7 @@ import {
   type College,
   createCollege,
   createMember,
+  createProgramme,
   createTerm,
   updateMember,
 } from '../support/college';
@@ -157,6 +158,22 @@ describe('courses', () => {
     await pressButton('Withdraw from course');
     await pressButton('Withdraw');
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+  });
+
+  test('a section that is newer than the cached list can be enrolled', async () => {
+    const college = await createCollege();
+    const { id: programmeId } = await createProgramme(college, { name: 'Civil', code: 'CIV' });
+    const course = await createCourse(college, { programmeId, students: [] });
+    const app = await renderApp(college.admin);
+    await app.navigate('CourseAdministration', { courseId: course.id });
+    await pressButton('Enrol a section');
+    await screen.findByText(/This programme has no students yet/);
+    await pressButton('Close');
+    await createMember(college, 'student', { programmeId, batch: '2030', section: 'C' });
+
+    await pressButton('Enrol a section');
+
+    expect(await screen.findByText('C · 1 student')).toBeOnTheScreen();
   });
 
   test('an admin enrols chosen students in an elective', async () => {

@@ -87,5 +87,10 @@ export const scenes: Scene[] = [
   { name: 'audit-log', login, route: 'AuditLog' },
   { name: 'audit-log-empty', login: 'newadmin', route: 'AuditLog' },
   { name: 'sections-empty', login: 'newadmin', route: 'Sections' },
-  { name: 'long-name', login, route: 'PersonDetail', params: { membershipId: 'cse-012' } },
+  {
+    name: 'long-name',
+    login,
+    route: 'PersonDetail',
+    params: { membershipId: SEED_IDS.longNamedStudent },
+  },
 ];
