@@ -1,6 +1,5 @@
 import { studentRecordCollection } from '@sopan/domain/records/types';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { range } from 'es-toolkit';
 
 import {
   type College,
@@ -12,8 +11,6 @@ import {
 } from '../support/college';
 import {
   buildAssessment,
-  buildEnrolment,
-  buildItem,
   type CourseFixture,
   createCourse,
   saveCourse,
