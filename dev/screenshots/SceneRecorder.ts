@@ -110,6 +110,8 @@ export class SceneRecorder {
 
   private async resetApp(): Promise<void> {
     const { page, options } = this;
+    // Set first, because a change that arrives while the app mounts can be missed.
+    await page.emulateMedia({ colorScheme: options.variants[0].colorScheme });
     if (this.needsReload) {
       await page.unrouteAll({ behavior: 'ignoreErrors' });
       // Leaving the app first keeps it from writing its state back.
