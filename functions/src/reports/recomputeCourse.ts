@@ -54,7 +54,12 @@ export async function commitRecompute(
   run: RecomputeRun,
 ): Promise<void> {
   const state = await saveCourseResults(run);
-  if (!state) return;
+  if (!state) {
+    // The later run trusted the digests, so a rebuild has to start again from a newer read.
+    if (run.isRebuild)
+      await commitRecompute(dependencies, await prepareRecompute(dependencies, run));
+    return;
+  }
   await Promise.all([
     ...state.programmeTerms.map((programmeTerm) => saveProgrammeResults(run, programmeTerm)),
     refreshStaleEligibility(dependencies, run, state),

@@ -7,7 +7,7 @@ import { recomputeStateCollection } from '@sopan/functions/reports/recomputeStat
 
 import { type College, createCollege } from '../../support/college';
 import { type CourseFixture, createCourse, writeCells } from '../../support/courses';
-import { readStoredDocument } from '../../support/database';
+import { readStoredDocument, updateStoredDocument } from '../../support/database';
 import { createTestDependencies } from '../../support/dependencies';
 import { getReportPaths } from '../../support/reports';
 
@@ -40,6 +40,17 @@ async function readStoredMarks(course: CourseFixture) {
       ?.earnedMarks,
   ];
 }
+
+test('a rebuild that a later run overtakes still repairs a damaged report', async () => {
+  const course = await createCourse(college);
+  const [earlierRun, laterRun] = await prepareRuns(course, [4, 4]);
+  await commitRecompute(dependencies, laterRun!);
+  await updateStoredDocument(getReportPaths(college, course.id).student, { resultByCourseId: {} });
+
+  await commitRecompute(dependencies, { ...earlierRun!, isRebuild: true });
+
+  expect(await readStoredMarks(course)).toEqual([4, 4, 4]);
+});
 
 test('runs that arrive in reverse order leave the latest marks', async () => {
   const course = await createCourse(college);
