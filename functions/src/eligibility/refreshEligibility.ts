@@ -51,7 +51,7 @@ export async function readEligibilityRules(
 
 async function refreshStatuses(
   transaction: Transaction,
-  { institutionId, termId, studentIds }: EligibilityRefresh,
+  { institutionId, termId, studentIds, cause }: EligibilityRefresh,
   now: number,
 ): Promise<void> {
   const [institution, term, savedRules] = await Promise.all([
@@ -64,7 +64,7 @@ async function refreshStatuses(
   const today = getCalendarDate(now, institution.timeZone);
   const reportIds = studentIds.map((studentId) => getStudentReportId(termId, studentId));
 
-  const [students, reports, storedStatuses, balances] = await Promise.all([
+  const [students, reports, storedStatuses] = await Promise.all([
     readDocuments(
       transaction,
       studentIds.map((id) => membershipCollection.getDocumentPath(institutionId, id)),
@@ -77,11 +77,22 @@ async function refreshStatuses(
       transaction,
       reportIds.map((id) => eligibilityStatusCollection.getDocumentPath(institutionId, id)),
     ),
-    readDocuments(
-      transaction,
-      studentIds.map((id) => studentBalanceCollection.getDocumentPath(institutionId, id)),
-    ),
   ]);
+
+  // Marks do not change dues, so a stored dues check saves the read of that student's balance.
+  const reusedDuesChecks = storedStatuses.map((status) =>
+    cause === 'marks' ? status?.checks.find((check) => check.kind === 'dues') : undefined,
+  );
+  const balanceIds = studentIds.filter(
+    (_, index) => rules.requiresNoOverdue && !reusedDuesChecks[index],
+  );
+  const balanceById = zipObject(
+    balanceIds,
+    await readDocuments(
+      transaction,
+      balanceIds.map((id) => studentBalanceCollection.getDocumentPath(institutionId, id)),
+    ),
+  );
 
   const missingIds = reportIds.filter((_, index) => !storedStatuses[index]);
   const getOverridePath = (id: string): DocumentPath<EligibilityOverride> =>
@@ -108,7 +119,9 @@ async function refreshStatuses(
     if (suspendedOverride) transaction.delete(getReference(getOverridePath(id)));
     const checks = evaluateRules(rules, institution.settings.minAttendancePct, {
       courses,
-      overduePaise: getOverdueBalancePaise(balances[index], today),
+      overduePaise:
+        reusedDuesChecks[index]?.overduePaise ??
+        getOverdueBalancePaise(balanceById[student.id], today),
     });
     const status: EligibilityStatus = {
       id,
