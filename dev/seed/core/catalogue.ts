@@ -106,7 +106,7 @@ export const CATALOGUE: ProgrammeEntry[] = [
         title: 'Data Structures',
         term: 'past',
         facultyIndexes: [0],
-        ease: -0.02,
+        ease: 0,
         poIds: ['po4', 'po5', 'pso1'],
         statements: [
           'Explain how arrays and linked lists are stored',
@@ -121,7 +121,7 @@ export const CATALOGUE: ProgrammeEntry[] = [
         title: 'Operating Systems',
         term: 'past',
         facultyIndexes: [1],
-        ease: -0.04,
+        ease: -0.02,
         poIds: ['po6', 'po11', 'pso2'],
         statements: [
           'Describe the structure and services of an operating system',

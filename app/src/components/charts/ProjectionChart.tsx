@@ -127,13 +127,10 @@ export function ProjectionChart({
           numberOfLines: 1,
           allowFontScaling: false,
         } as const;
-        const isProjection = projection && index === lastIndex;
         const neighbors = [allPoints[index - 1], allPoints[index + 1]];
         // Above a dip, the label would cross the line.
-        const isDip = !isProjection && neighbors.every((point) => !point || point.value >= value);
-        const top = isDip
-          ? getY(value) + LABEL_GAP
-          : getY(isProjection ? projection.high : value) - MARGIN.top;
+        const isDip = neighbors.every((point) => !point || point.value >= value);
+        const top = isDip ? getY(value) + LABEL_GAP : getY(value) - MARGIN.top;
         return (
           <View
             key={index}
