@@ -13,7 +13,6 @@ import * as accreditation from '../../app/src/services/accreditation';
 import * as actions from '../../app/src/services/actions';
 import * as auditEntries from '../../app/src/services/auditEntries';
 import * as courses from '../../app/src/services/courses';
-import * as dashboards from '../../app/src/services/dashboards';
 import * as eligibility from '../../app/src/services/eligibility';
 import * as feedback from '../../app/src/services/feedback';
 import * as fees from '../../app/src/services/fees';
@@ -174,10 +173,10 @@ const CASES: QueryCase[] = [
     }),
   ),
   defineCase(courses.describeFacultyCourses, STAFF, listFacultyTermArguments),
-  defineCase(dashboards.describeCourseOfferings, STAFF, (reader) => [
+  defineCase(reports.describeCourseOfferings, STAFF, (reader) => [
     [{ code: 'CS301', programmeId }, getIdUnlessAdmin(reader)],
   ]),
-  defineCase(dashboards.describeStudentHistory, ROLES, listStudentArguments),
+  defineCase(reports.describeStudentHistory, ROLES, listStudentArguments),
   defineCase(eligibility.describeEligibilityStatuses, ADMIN, listEligibilityFilters),
   defineCase(eligibility.describeEligibilityCount, ADMIN, listEligibilityFilters),
   defineCase(feedback.describeFacultyFeedback, STAFF, listFacultyTermArguments),

@@ -14,8 +14,9 @@ import {
   describeCourseReport,
   describeInstitutionReport,
   describeProgrammeReport,
-} from '../services/dashboards';
-import { describeFacultyCourseReports, describeStudentReport } from '../services/reports';
+  describeFacultyCourseReports,
+  describeStudentReport,
+} from '../services/reports';
 import { createReadyResult, mapResult, type ReadResult } from './readResult';
 import { useOptionalDocument, useQuery } from './useRead';
 import { useSession } from './useSession';

@@ -2,8 +2,8 @@ import { type ScoredAssessment, scoreCells } from '@sopan/domain/reports/student
 import type { StudentCourseResult } from '@sopan/domain/reports/types';
 
 import { describeCoursePlan } from '../services/courses';
-import { describeStudentHistory } from '../services/dashboards';
 import { describeMembership } from '../services/memberships';
+import { describeStudentHistory } from '../services/reports';
 import { describeStudentRecord } from '../services/studentRecords';
 import { combineResults, mapResult, type ReadResult } from './readResult';
 import { useCourse, useCourseRoster } from './useCourseData';

@@ -3,6 +3,8 @@ import {
   actionCollection,
   type ActionComment,
   actionCommentCollection,
+  type ActionTally,
+  actionTallyCollection,
   UNFINISHED_STATUSES,
 } from '@sopan/domain/actions/types';
 import type { CalendarDate } from '@sopan/domain/dates';
@@ -71,4 +73,11 @@ export function describeActionComments(
     orderBy: [['createdAt', 'desc']],
     limit: PAGE_SIZE,
   });
+}
+
+export function describeActionTally(
+  institutionId: string,
+  termId: string,
+): DocumentDescriptor<ActionTally> {
+  return describeDocument(actionTallyCollection.getDocumentPath(institutionId, termId));
 }

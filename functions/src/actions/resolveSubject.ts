@@ -7,10 +7,9 @@ import {
   coursePlanCollection,
   courseRosterCollection,
 } from '@sopan/domain/courses/types';
-import { createNotFoundError } from '@sopan/domain/errors';
 import { programmeCollection, termCollection } from '@sopan/domain/institution/types';
 import { type Membership, membershipCollection, type Role } from '@sopan/domain/people/types';
-import { RefusalError } from '@sopan/domain/errors';
+import { createNotFoundError, RefusalError } from '@sopan/domain/errors';
 import { compact } from 'es-toolkit';
 
 import { type Reader, requireDocument } from '../database';

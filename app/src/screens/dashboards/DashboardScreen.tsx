@@ -7,9 +7,9 @@ import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useDocument } from '../../hooks/useRead';
 import { useSession } from '../../hooks/useSession';
 import type { RouteProps } from '../../navigation/types';
-import { describeCourseReport } from '../../services/dashboards';
 import { describeMembership } from '../../services/memberships';
 import { describeProgramme } from '../../services/programmes';
+import { describeCourseReport } from '../../services/reports';
 import { NoAssessmentsState } from './cards/NoDataStates';
 import { DashboardBody, VIEW_OPTIONS } from './DashboardBody';
 

@@ -7,7 +7,7 @@ import { combineResults, mapResult, type ReadResult } from '../../../hooks/readR
 import { useCoursePlan, useCourseStudents } from '../../../hooks/useCourseData';
 import { useDocument } from '../../../hooks/useRead';
 import { useSession } from '../../../hooks/useSession';
-import { describeCourseReport } from '../../../services/dashboards';
+import { describeCourseReport } from '../../../services/reports';
 
 export interface ScoredClass {
   report: CourseReport;

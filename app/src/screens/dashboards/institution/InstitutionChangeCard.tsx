@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { useReads } from '../../../hooks/useRead';
 import { useSession } from '../../../hooks/useSession';
-import { describeInstitutionReport } from '../../../services/dashboards';
+import { describeInstitutionReport } from '../../../services/reports';
 import { TermChangeCard, useTermsUpTo } from '../cards/TermChangeCard';
 
 function getReportAttainment(
