@@ -39,7 +39,9 @@ function applyStudentChange(members: CourseMembers, student: Membership): Course
     ...members,
     enrolments: members.enrolments.map((item) => (item === enrolment ? nextEnrolment : item)),
     suspendedIds:
-      belongsToCourse && isRemoved ? union(members.suspendedIds, [student.id]) : difference(members.suspendedIds, [student.id]),
+      belongsToCourse && isRemoved
+        ? union(members.suspendedIds, [student.id])
+        : difference(members.suspendedIds, [student.id]),
   };
 }
 

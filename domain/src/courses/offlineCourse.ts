@@ -14,4 +14,6 @@ export interface OfflineCourse {
  * An `OfflineCourse` as of the last recompute, so that a phone stores a course with one read instead
  * of one per student. Keyed by course id. A course that would not fit one document has none.
  */
-export const offlineCourseCollection = defineInstitutionCollection<{ json: string }>('offlineCourses');
+export const offlineCourseCollection = defineInstitutionCollection<{ json: string }>(
+  'offlineCourses',
+);

@@ -59,7 +59,10 @@ export async function dispatchCommand(
         const now = dependencies.getNow();
         const context: CommandContext = {
           ...caller,
-          dependencies: { ...dependencies, fileStore: refuseStorageFailures(dependencies.fileStore) },
+          dependencies: {
+            ...dependencies,
+            fileStore: refuseStorageFailures(dependencies.fileStore),
+          },
           transaction,
           userId,
           now,
