@@ -1,9 +1,11 @@
+import { buildLinkPath } from '@sopan/domain/links';
 import { activateUser } from '@sopan/functions/signIn/activateUser';
 import { screen } from '@testing-library/react-native';
 import { getAuth } from 'firebase-admin/auth';
 
 import { type College, createCollege, createEmail } from '../support/college';
 import { createCourse } from '../support/courses';
+import { applyForLeave } from '../support/leave';
 import { waitForMail } from '../support/outbox';
 import { readMembership } from '../support/people';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
@@ -100,4 +102,14 @@ test('a user without a membership deletes their account', async () => {
 
   await screen.findByText('Your account was deleted');
   expect((await getAuth().getUsers([{ uid: userId }])).users).toEqual([]);
+});
+
+test("a parent sees the status of their child's leave, but not its reason", async () => {
+  await createCourse(college);
+  const leaveRequestId = await applyForLeave(college, { reason: 'Knee surgery' });
+
+  await renderApp(college.parent, { linkPath: buildLinkPath('LeaveDetail', { leaveRequestId }) });
+
+  await screen.findByText('Waiting for Farida Iyer');
+  expect(screen.queryByText('Knee surgery')).toBeNull();
 });
