@@ -21,6 +21,10 @@ const runningApps = new Set<RenderedApp>();
 connectAdminApp();
 configure({ asyncUtilTimeout: 30_000 });
 
+// The emulator's gRPC listen stream now and then fails with "Received message larger than max",
+// and the SDK then waits a minute before it reconnects. The first failure is still printed.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 // Firestore updates the app at any moment, so React cannot expect every update inside `act`.
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
